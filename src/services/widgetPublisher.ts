@@ -1,0 +1,3 @@
+export interface WidgetPublisher {
+  publish(snapshot: unknown): Promise<void>;
+}
