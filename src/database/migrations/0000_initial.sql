@@ -42,3 +42,54 @@ CREATE TABLE `settings` (
 	`has_requested_notifications` integer NOT NULL,
 	`last_backup_ms` integer
 );
+--> statement-breakpoint
+CREATE TABLE `folders` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`parent_id` text,
+	`sort_index` integer NOT NULL,
+	FOREIGN KEY (`parent_id`) REFERENCES `folders`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `todo_checks` (
+	`todo_id` text NOT NULL,
+	`date` text NOT NULL,
+	`checked_at` text NOT NULL,
+	PRIMARY KEY(`todo_id`, `date`),
+	FOREIGN KEY (`todo_id`) REFERENCES `todos`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `todo_folders` (
+	`todo_id` text NOT NULL,
+	`folder_id` text NOT NULL,
+	PRIMARY KEY(`todo_id`, `folder_id`),
+	FOREIGN KEY (`todo_id`) REFERENCES `todos`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`folder_id`) REFERENCES `folders`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `todo_folders_folder_id_index` ON `todo_folders` (`folder_id`);--> statement-breakpoint
+CREATE TABLE `todo_skips` (
+	`todo_id` text NOT NULL,
+	`date` text NOT NULL,
+	PRIMARY KEY(`todo_id`, `date`),
+	FOREIGN KEY (`todo_id`) REFERENCES `todos`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `todos` (
+	`id` text PRIMARY KEY NOT NULL,
+	`title` text NOT NULL,
+	`notes` text NOT NULL,
+	`priority` integer NOT NULL,
+	`due_date` text,
+	`parent_id` text,
+	`recurrence_periods` text NOT NULL,
+	`is_stopped` integer NOT NULL,
+	`completed_date` text,
+	`reminder_minute` integer,
+	`sort_index` integer NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	FOREIGN KEY (`parent_id`) REFERENCES `todos`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `todos_parent_id_index` ON `todos` (`parent_id`);
