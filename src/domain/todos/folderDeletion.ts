@@ -1,17 +1,11 @@
 import type { Folder, Todo, TodoSnapshot } from './todo';
+import type { TodoChange } from './todoChange';
 import { getTree, listChildren, listDescendants } from './tree';
 
 /** Whether the contents of a deleted folder move to its parent or are deleted with it. */
 export type FolderDeletionMode = 'move' | 'delete';
 
-export interface FolderDeletion {
-  deletedFolderIds: string[];
-  deletedTodoIds: string[];
-  changedFolders: Folder[];
-  changedTodos: Todo[];
-}
-
-function planMove({ todos, folders }: TodoSnapshot, { id, parentId }: Folder): FolderDeletion {
+function planMove({ todos, folders }: TodoSnapshot, { id, parentId }: Folder): Required<TodoChange> {
   const moveTodo = (todo: Todo): Todo => {
     const folderIds = todo.folderIds.flatMap((folderId) => (folderId === id ? (parentId ?? []) : folderId));
     return { ...todo, folderIds: [...new Set(folderIds)].sort() };
@@ -19,15 +13,15 @@ function planMove({ todos, folders }: TodoSnapshot, { id, parentId }: Folder): F
   return {
     deletedFolderIds: [id],
     deletedTodoIds: [],
-    changedFolders: listChildren(getTree(folders), id).map((child) => ({ ...child, parentId })),
-    changedTodos: todos.filter((todo) => todo.folderIds.includes(id)).map(moveTodo),
+    savedFolders: listChildren(getTree(folders), id).map((child) => ({ ...child, parentId })),
+    savedTodos: todos.filter((todo) => todo.folderIds.includes(id)).map(moveTodo),
   };
 }
 
-function planDelete({ todos, folders }: TodoSnapshot, { id }: Folder): FolderDeletion {
+function planDelete({ todos, folders }: TodoSnapshot, { id }: Folder): Required<TodoChange> {
   const deletedFolderIds = [id, ...listDescendants(getTree(folders), id).map((folder) => folder.id)];
   const deletedTodoIds = new Set<string>();
-  const changedTodos: Todo[] = [];
+  const savedTodos: Todo[] = [];
 
   for (const todo of listDescendants(getTree(todos), null)) {
     const folderIds = todo.folderIds.filter((folderId) => !deletedFolderIds.includes(folderId));
@@ -35,9 +29,9 @@ function planDelete({ todos, folders }: TodoSnapshot, { id }: Folder): FolderDel
     if (folderIds.length === todo.folderIds.length && !isParentDeleted) continue;
 
     if (folderIds.length === 0) deletedTodoIds.add(todo.id);
-    else changedTodos.push({ ...todo, folderIds, parentId: isParentDeleted ? null : todo.parentId });
+    else savedTodos.push({ ...todo, folderIds, parentId: isParentDeleted ? null : todo.parentId });
   }
-  return { deletedFolderIds, deletedTodoIds: [...deletedTodoIds], changedFolders: [], changedTodos };
+  return { deletedFolderIds, deletedTodoIds: [...deletedTodoIds], savedFolders: [], savedTodos };
 }
 
 /** In either mode, a todo that also sits in a surviving folder is kept there. */
@@ -45,6 +39,6 @@ export function planFolderDeletion(
   snapshot: TodoSnapshot,
   folder: Folder,
   mode: FolderDeletionMode,
-): FolderDeletion {
+): Required<TodoChange> {
   return mode === 'move' ? planMove(snapshot, folder) : planDelete(snapshot, folder);
 }

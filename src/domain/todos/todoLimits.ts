@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { countCodePoints } from '../text';
+import type { Folder, TodoRecord } from './todo';
 
 /** Lengths are in code points. */
 export const MAX_TITLE_LENGTH = 200;
@@ -25,3 +26,22 @@ function createLineSchema(emptyMessage: string): z.ZodString {
 export const todoTitleSchema = limitLength(createLineSchema('Enter a title'), MAX_TITLE_LENGTH);
 export const todoNotesSchema = limitLength(z.string(), MAX_NOTES_LENGTH);
 export const folderNameSchema = limitLength(createLineSchema('Enter a name'), MAX_FOLDER_NAME_LENGTH);
+
+function assertLength(name: string, text: string, [minLength, maxLength]: [number, number]): void {
+  const length = countCodePoints(text);
+  if (length < minLength || length > maxLength) {
+    throw new RangeError(`${name} must have ${minLength} to ${maxLength} code points, received ${length}`);
+  }
+}
+
+export function assertValidFolder({ name }: Folder): void {
+  assertLength('name', name, [1, MAX_FOLDER_NAME_LENGTH]);
+}
+
+export function assertValidTodo({ title, notes, recurrencePeriods }: TodoRecord): void {
+  assertLength('title', title, [1, MAX_TITLE_LENGTH]);
+  assertLength('notes', notes, [0, MAX_NOTES_LENGTH]);
+  if (recurrencePeriods.some(({ type, weekdays }) => type === 'chosenWeekdays' && weekdays.length === 0)) {
+    throw new RangeError('weekdays must not be empty when type is chosenWeekdays');
+  }
+}
