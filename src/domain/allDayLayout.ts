@@ -26,7 +26,9 @@ export function layoutEventBars<Event extends EventTiming>(
       };
     })
     .filter((bar) => bar.firstDayIndex <= bar.lastDayIndex)
-    .sort((left, right) => left.firstDayIndex - right.firstDayIndex || right.lastDayIndex - left.lastDayIndex);
+    .sort(
+      (left, right) => left.firstDayIndex - right.firstDayIndex || right.lastDayIndex - left.lastDayIndex,
+    );
 
   const lastDayIndexByRow: number[] = [];
   for (const bar of bars) {

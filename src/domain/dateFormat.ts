@@ -66,8 +66,10 @@ export function createDateFormatter(dateFormat: DateFormat): DateFormatter {
   function formatDateRange({ firstDate, lastDate }: DateRange): string {
     const isOneMonth = firstDate.slice(0, 7) === lastDate.slice(0, 7);
     if (firstDate === lastDate) return formatShortDate(firstDate);
-    if (isOneMonth && dateFormat === 1) return `${formatShortDate(firstDate)} – ${formatPattern(lastDate, 'd')}`;
-    if (isOneMonth && dateFormat === 2) return `${formatPattern(firstDate, 'd')} – ${formatShortDate(lastDate)}`;
+    if (isOneMonth && dateFormat === 1)
+      return `${formatShortDate(firstDate)} – ${formatPattern(lastDate, 'd')}`;
+    if (isOneMonth && dateFormat === 2)
+      return `${formatPattern(firstDate, 'd')} – ${formatShortDate(lastDate)}`;
     return `${formatShortDate(firstDate)} – ${formatShortDate(lastDate)}`;
   }
 

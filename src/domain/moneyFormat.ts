@@ -36,6 +36,8 @@ export function createMoneyFormatter(languageTag: string, currency: CurrencyCode
   return {
     formatMoney: (minorUnits) => fullFormat.format(minorUnits / minorUnitsPerUnit),
     formatShortMoney: (minorUnits) =>
-      (minorUnits % minorUnitsPerUnit === 0 ? wholeFormat : fullFormat).format(minorUnits / minorUnitsPerUnit),
+      (minorUnits % minorUnitsPerUnit === 0 ? wholeFormat : fullFormat).format(
+        minorUnits / minorUnitsPerUnit,
+      ),
   };
 }

@@ -1,6 +1,13 @@
 import { getISOWeek, getISOWeekYear } from 'date-fns';
 
-import { addDays, getWeekday, getWeekRange, toInstantMs, type FirstWeekday, type LocalDate } from './localDate';
+import {
+  addDays,
+  getWeekday,
+  getWeekRange,
+  toInstantMs,
+  type FirstWeekday,
+  type LocalDate,
+} from './localDate';
 import { DAYS_PER_WEEK } from './time';
 
 export const PERIOD_SCOPES = ['life', 'year', 'month', 'week', 'day'] as const;

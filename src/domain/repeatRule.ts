@@ -3,9 +3,7 @@ import type { LocalDate } from './localDate';
 export type RepeatFrequency = 'daily' | 'weekly' | 'monthly' | 'yearly';
 
 export type RepeatEnd =
-  | { type: 'never' }
-  | { type: 'date'; lastDate: LocalDate }
-  | { type: 'count'; occurrenceCount: number };
+  { type: 'never' } | { type: 'date'; lastDate: LocalDate } | { type: 'count'; occurrenceCount: number };
 
 /** The part of an event recurrence that both platforms can read and write. */
 export interface RepeatRule {

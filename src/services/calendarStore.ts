@@ -37,12 +37,7 @@ export type WriteScope = 'thisEvent' | 'futureEvents' | 'allEvents';
 
 /** Why a platform cannot carry out a write without damage. */
 export type WriteRestriction =
-  | 'hasAttendees'
-  | 'customRule'
-  | 'allDaySeries'
-  | 'detachedOccurrence'
-  | 'pinnedDays'
-  | 'ruleChange';
+  'hasAttendees' | 'customRule' | 'allDaySeries' | 'detachedOccurrence' | 'pinnedDays' | 'ruleChange';
 
 export interface ScopeOption {
   scope: WriteScope;

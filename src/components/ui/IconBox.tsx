@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { radii } from '@/constants/tokens';
+
+import type { ColorTone } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { createThemedStyles } from './theme';
+
+const BOX_SIZE = 36;
+
+export function IconBox({ name, tone }: { name: IconName; tone?: ColorTone }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.box, tone === 'streak' && styles.warningBox]}>
+      <Icon name={name} tone={tone} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  box: {
+    width: BOX_SIZE,
+    height: BOX_SIZE,
+    borderRadius: radii.md,
+    backgroundColor: colors.inset,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  warningBox: { backgroundColor: colors.streakTint },
+}));

@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+
+import { BackHeader } from '@/components/ui/ScreenHeader';
+import { ScreenLayout } from '@/components/ui/ScreenLayout';
+
+export function TodosHomeScreen(): ReactNode {
+  return <ScreenLayout header={<BackHeader title="TodosHome" />}>{null}</ScreenLayout>;
+}

@@ -1,0 +1,85 @@
+import { useStore } from 'zustand';
+
+import { addPages, type PageOptions } from '@/domain/calendarPage';
+import type { LocalDate } from '@/domain/localDate';
+import type { CalendarView } from '@/domain/settings';
+
+import { defineStore, useAppContext } from './appContext';
+import { getClockStore } from './clock';
+import { getSettingsStore, useSetting } from './settings';
+
+interface CalendarViewActions {
+  /** Selects `date` and shows its page, in `view` if one is given. */
+  goToDate: (date: LocalDate, view?: CalendarView) => void;
+  /** Selects today and scrolls the timeline to the current time. */
+  goToToday: () => void;
+  /** Selects a date of the visible page without moving the page. */
+  selectDate: (date: LocalDate) => void;
+  turnPage: (pageCount: number) => void;
+  setView: (view: CalendarView) => void;
+}
+
+interface CalendarViewState {
+  selectedDate: LocalDate;
+  /** The date from which the visible page is derived; see `getCalendarPage`. */
+  anchorDate: LocalDate;
+  /** Increases whenever the timeline is asked to scroll to the current time. */
+  todayRequestCount: number;
+  actions: CalendarViewActions;
+}
+
+export const getCalendarViewStore = defineStore<CalendarViewState>((context, set, get) => {
+  const clockStore = getClockStore(context);
+  const settingsStore = getSettingsStore(context);
+
+  function goToDate(date: LocalDate, view?: CalendarView): void {
+    set({ selectedDate: date, anchorDate: date });
+    if (view) settingsStore.getState().updateSettings({ lastView: view });
+  }
+
+  // A calendar that shows today keeps showing today after midnight.
+  clockStore.subscribe(({ today }, previous) => {
+    if (today !== previous.today && get().selectedDate === previous.today) goToDate(today);
+  });
+
+  return {
+    selectedDate: clockStore.getState().today,
+    anchorDate: clockStore.getState().today,
+    todayRequestCount: 0,
+    actions: {
+      goToDate,
+      goToToday: () => {
+        goToDate(clockStore.getState().today);
+        set({ todayRequestCount: get().todayRequestCount + 1 });
+      },
+      selectDate: (date) => set({ selectedDate: date }),
+      turnPage: (pageCount) => {
+        const { lastView, firstWeekday, monthWeeks } = settingsStore.getState().settings;
+        const options = { view: lastView, firstWeekday, monthWeeks };
+        const anchorDate = addPages(get().anchorDate, pageCount, options);
+        const selectedDate = addPages(get().selectedDate, pageCount, options);
+        set({ anchorDate, selectedDate });
+      },
+      setView: (view) => goToDate(get().selectedDate, view),
+    },
+  };
+});
+
+export function useSelectedDate(): LocalDate {
+  return useStore(getCalendarViewStore(useAppContext()), (state) => state.selectedDate);
+}
+
+export function useAnchorDate(): LocalDate {
+  return useStore(getCalendarViewStore(useAppContext()), (state) => state.anchorDate);
+}
+
+export function useCalendarViewActions(): CalendarViewActions {
+  return getCalendarViewStore(useAppContext()).getState().actions;
+}
+
+export function usePageOptions(): PageOptions {
+  const view = useSetting('lastView');
+  const firstWeekday = useSetting('firstWeekday');
+  const monthWeeks = useSetting('monthWeeks');
+  return { view, firstWeekday, monthWeeks };
+}

@@ -1,0 +1,13 @@
+import type { AppContextValue } from './appContext';
+import { getToastStore } from './toast';
+
+/** Runs `write` and returns whether it succeeded. A failure shows a toast, and the caller keeps its state. */
+export function runDatabaseWrite(context: AppContextValue, write: () => void): boolean {
+  try {
+    write();
+    return true;
+  } catch {
+    getToastStore(context).getState().showToast('Couldn’t save that. Nothing was changed.');
+    return false;
+  }
+}

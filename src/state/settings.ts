@@ -1,0 +1,35 @@
+import { useStore } from 'zustand';
+
+import { loadSettings, saveSettings } from '@/database/settingsRepository';
+import type { Settings } from '@/domain/settings';
+
+import { defineStore, useAppContext } from './appContext';
+import { runDatabaseWrite } from './databaseWrite';
+
+interface SettingsState {
+  settings: Settings;
+  /** Returns false, after showing a toast, when the write fails. */
+  updateSettings: (changes: Partial<Settings>) => boolean;
+  reload: () => void;
+}
+
+export const getSettingsStore = defineStore<SettingsState>((context, set, get) => {
+  const { database, services } = context;
+  return {
+    settings: loadSettings(database, services.getLocale()),
+    updateSettings: (changes) =>
+      runDatabaseWrite(context, () => {
+        saveSettings(database, changes);
+        set({ settings: { ...get().settings, ...changes } });
+      }),
+    reload: () => set({ settings: loadSettings(database, services.getLocale()) }),
+  };
+});
+
+export function useSetting<Key extends keyof Settings>(key: Key): Settings[Key] {
+  return useStore(getSettingsStore(useAppContext()), (state) => state.settings[key]);
+}
+
+export function useUpdateSettings(): SettingsState['updateSettings'] {
+  return getSettingsStore(useAppContext()).getState().updateSettings;
+}
