@@ -1,0 +1,42 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import { Suspense, use, type ReactNode } from 'react';
+import { TextInput } from 'react-native';
+
+import { App } from '@/app/App';
+import type { Services } from '@/services/services';
+
+import { browserFileSharing } from './preview/browserFileSharing';
+import { createPreviewStandIns } from './preview/createPreviewStandIns';
+import { PhoneFrame } from './preview/PhoneFrame';
+import { readPreviewOptions } from './preview/previewOptions';
+import { PreviewPanel } from './preview/PreviewPanel';
+import type { StandIns } from './standIns/createStandIns';
+
+// The bottom sheet's text input calls this React Native function, which react-native-web lacks.
+Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
+
+async function startPreview(): Promise<{ standIns: StandIns; services: Services }> {
+  const standIns = await createPreviewStandIns(readPreviewOptions());
+  // Browser tests and benchmarks drive and inspect the stand-ins through this global.
+  Object.assign(window, { standIns });
+  return { standIns, services: { ...standIns, fileSharing: browserFileSharing } };
+}
+
+const previewPromise = startPreview();
+
+function Preview(): ReactNode {
+  const { standIns, services } = use(previewPromise);
+  return (
+    <PhoneFrame panel={<PreviewPanel standIns={standIns} />}>
+      <App services={services} />
+    </PhoneFrame>
+  );
+}
+
+registerRootComponent(() => (
+  <Suspense>
+    <Preview />
+  </Suspense>
+));

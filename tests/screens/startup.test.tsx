@@ -1,0 +1,30 @@
+import { screen } from '@testing-library/react-native';
+
+import { press } from '../support/interactions';
+import { renderApp } from '../support/renderApp';
+
+function failToOpenOnce(standIns) {
+  standIns.openDatabase = jest.fn(standIns.openDatabase).mockImplementationOnce(() => {
+    throw new Error('unable to open database file');
+  });
+}
+
+test('the app starts on the Calendar tab', async () => {
+  await renderApp();
+
+  expect(screen.getByRole('tab', { name: 'Calendar' })).toBeSelected();
+});
+
+test('a database that fails to open shows an error screen', async () => {
+  await renderApp({ configure: failToOpenOnce });
+
+  expect(screen.getByText('Your data couldn’t be opened')).toBeOnTheScreen();
+});
+
+test('a restart after a failed open finds the stored data', async () => {
+  await renderApp({ configure: failToOpenOnce, settings: { lastView: 'week' } });
+
+  await press('Restart');
+
+  expect(screen.getByRole('tab', { name: 'Calendar' })).toBeSelected();
+});
