@@ -1,6 +1,7 @@
 import { getEventDateRange, type EventTiming } from './calendarEvent';
 import {
   addDays,
+  addMonths,
   fromEpochDay,
   getDateParts,
   getDayOffset,
@@ -93,6 +94,18 @@ export function listOccurrenceDates(series: EventSeries, range: DateRange): Loca
   return dates;
 }
 
+function shiftLastDate(series: EventSeries, remainingRange: DateRange, dayOffset: number): LocalDate {
+  const { frequency } = series.rule;
+  if (dayOffset === 0 || frequency === 'daily' || frequency === 'weekly') {
+    return addDays(remainingRange.lastDate, dayOffset);
+  }
+  // Months differ in length, so a shift by days could drop or add the last occurrence.
+  const first = getDateParts(remainingRange.firstDate);
+  const last = getDateParts(listOccurrenceDates(series, remainingRange).at(-1) ?? remainingRange.firstDate);
+  const monthCount = (last.year - first.year) * MONTHS_PER_YEAR + last.month - first.month;
+  return addMonths(addDays(remainingRange.firstDate, dayOffset), monthCount);
+}
+
 /**
  * Returns the rule for the part of `series` from `splitDate` onward, once that part has moved by `dayOffset`.
  * A count includes deleted occurrences, as in RFC 5545.
@@ -102,8 +115,14 @@ export function getRemainingRule(series: EventSeries, splitDate: LocalDate, dayO
   switch (rule.end.type) {
     case 'never':
       return rule;
-    case 'date':
-      return { ...rule, end: { type: 'date', lastDate: addDays(rule.end.lastDate, dayOffset) } };
+    case 'date': {
+      const lastDate = shiftLastDate(
+        series,
+        { firstDate: splitDate, lastDate: rule.end.lastDate },
+        dayOffset,
+      );
+      return { ...rule, end: { type: 'date', lastDate } };
+    }
     case 'count': {
       const pastDates = listOccurrenceDates(series, { firstDate, lastDate: addDays(splitDate, -1) });
       const occurrenceCount = rule.end.occurrenceCount - pastDates.length;

@@ -15,13 +15,16 @@ export interface EventInput {
   repeatRule: RepeatRule | null;
 }
 
-/** An omitted field is not written. `reminderMinutes` replaces only the alarms that `EventDetails` lists. */
+/**
+ * An omitted field is not written. `reminderMinutes` replaces only the alarms that `EventDetails` lists.
+ * A `repeatRule` starts at the edited occurrence, so its count excludes earlier ones.
+ */
 export type EventChanges = Partial<EventInput>;
 
 export interface EventDetails {
   event: CalendarEvent;
   reminderMinutes: number[];
-  /** Alarms that are not an offset before the start. They survive every write. */
+  /** Alarms other than a notification at an offset before the start. They survive every write. */
   otherAlarmCount: number;
   recurrence: EventRecurrence | null;
   hasAttendees: boolean;
@@ -35,7 +38,10 @@ export interface EventListing {
 /** For a single event the scope is always `thisEvent`. `allEvents` applies to deletion only. */
 export type WriteScope = 'thisEvent' | 'futureEvents' | 'allEvents';
 
-/** Why a platform cannot carry out a write without damage. */
+/**
+ * Why a platform cannot carry out a write without damage. `allDaySeries` also covers an all-day toggle on a
+ * series, and `ruleChange` a move of a series to another calendar.
+ */
 export type WriteRestriction =
   'hasAttendees' | 'customRule' | 'allDaySeries' | 'detachedOccurrence' | 'pinnedDays' | 'ruleChange';
 

@@ -1,6 +1,5 @@
 import {
   filterEventsByRange,
-  getOccurrenceKey,
   getOccurrenceReference,
   type DeviceCalendar,
   type OccurrenceReference,
@@ -17,11 +16,16 @@ import {
   type WriteScope,
 } from '@/services/calendarStore';
 import {
-  assertScopeAllowed,
+  assertScopeListed,
+  assertValidInput,
   assertValidSchedule,
   assertWritable,
-  isEndlessAllDayRepeat,
-  omitUndefinedValues,
+  createNotFoundError,
+  getCalendar,
+  getEffectiveChanges,
+  isEmptyChange,
+  listDeleteScopes,
+  listUpdateScopes,
 } from '@/services/device/calendar/writeRules';
 import type { PermissionStatus } from '@/services/permissionStatus';
 
@@ -35,7 +39,7 @@ import {
   type StoredEvent,
   type StoredOccurrence,
 } from './calendarState';
-import { getUpdateRestriction, listDeleteScopes } from './storedEventScopes';
+import { assertUnrestricted, getDeleteRestriction, getUpdateRestriction } from './storedEventScopes';
 import { applyDeletion, applyUpdate } from './storedEventWrites';
 
 export type { CalendarState, StoredEvent };
@@ -109,17 +113,18 @@ export class InMemoryCalendarStore implements CalendarStore {
 
   async createEvent(input: EventInput): Promise<OccurrenceReference> {
     this.assertCalendarWritable(input.calendarId);
-    assertValidSchedule(input.timing, input.repeatRule);
-    if (!this.supportsEndlessAllDayRepeat && isEndlessAllDayRepeat(input.timing, input.repeatRule)) {
-      throw new CalendarStoreError('restricted', 'the repeatRule of an all-day event must have an end');
-    }
+    assertValidInput(input, this.supportsEndlessAllDayRepeat);
     const id = createId('event');
     this.saveEvents([...this.state.events, { ...input, id }]);
     return getOccurrenceReference({ id, ...input.timing });
   }
 
   async getUpdateScopes(reference: OccurrenceReference, changes: EventChanges): Promise<ScopeOption[]> {
-    return this.listUpdateScopes(this.getOccurrence(reference), changes);
+    const occurrence = this.getOccurrence(reference);
+    return listUpdateScopes(toCalendarEvent(occurrence)).map((scope) => ({
+      scope,
+      restriction: getUpdateRestriction(occurrence, { changes, scope }, this.supportsEndlessAllDayRepeat),
+    }));
   }
 
   async updateEvent(
@@ -128,24 +133,37 @@ export class InMemoryCalendarStore implements CalendarStore {
     scope: WriteScope,
   ): Promise<OccurrenceReference> {
     const occurrence = this.getOccurrence(reference);
-    this.assertCalendarWritable(occurrence.storedEvent.calendarId);
-    this.assertCalendarWritable(changes.calendarId ?? occurrence.storedEvent.calendarId);
-    assertValidSchedule(changes.timing ?? occurrence.timing, changes.repeatRule);
-    assertScopeAllowed(this.listUpdateScopes(occurrence, changes), scope);
-    const update = { changes: omitUndefinedValues(changes), scope };
+    const event = toCalendarEvent(occurrence);
+    this.assertCalendarWritable(event.calendarId);
+    this.assertCalendarWritable(changes.calendarId ?? event.calendarId);
+    assertValidSchedule(changes.timing ?? event, changes.repeatRule);
+    assertScopeListed(listUpdateScopes(event), scope);
+    assertUnrestricted(
+      scope,
+      getUpdateRestriction(occurrence, { changes, scope }, this.supportsEndlessAllDayRepeat),
+    );
+    const update = { changes: getEffectiveChanges(event, changes), scope };
+    if (isEmptyChange(update.changes)) {
+      return reference;
+    }
     const { events, updatedEvent } = applyUpdate(this.state.events, occurrence, update);
     this.saveEvents(events);
     return getOccurrenceReference({ id: updatedEvent.id, ...updatedEvent.timing });
   }
 
   async getDeleteScopes(reference: OccurrenceReference): Promise<ScopeOption[]> {
-    return listDeleteScopes(this.getOccurrence(reference).storedEvent);
+    const occurrence = this.getOccurrence(reference);
+    return listDeleteScopes(toCalendarEvent(occurrence)).map((scope) => ({
+      scope,
+      restriction: getDeleteRestriction(occurrence, scope),
+    }));
   }
 
   async deleteEvent(reference: OccurrenceReference, scope: WriteScope): Promise<void> {
     const occurrence = this.getOccurrence(reference);
     this.assertCalendarWritable(occurrence.storedEvent.calendarId);
-    assertScopeAllowed(listDeleteScopes(occurrence.storedEvent), scope);
+    assertScopeListed(listDeleteScopes(toCalendarEvent(occurrence)), scope);
+    assertUnrestricted(scope, getDeleteRestriction(occurrence, scope));
     this.saveEvents(applyDeletion(this.state.events, occurrence, scope));
   }
 
@@ -154,22 +172,11 @@ export class InMemoryCalendarStore implements CalendarStore {
     this.getOccurrence(reference);
   }
 
-  private listUpdateScopes(occurrence: StoredOccurrence, changes: EventChanges): ScopeOption[] {
-    const event = toCalendarEvent(occurrence);
-    const isRuleUnsupported =
-      !this.supportsEndlessAllDayRepeat && isEndlessAllDayRepeat(changes.timing ?? event, changes.repeatRule);
-    const scopes: WriteScope[] = event.isRecurring ? ['thisEvent', 'futureEvents'] : ['thisEvent'];
-    return scopes.map((scope) => ({
-      scope,
-      restriction: isRuleUnsupported ? 'allDaySeries' : getUpdateRestriction(occurrence, changes, scope),
-    }));
-  }
-
   private getOccurrence(reference: OccurrenceReference): StoredOccurrence {
     this.assertAccess();
     const occurrence = findOccurrence(this.state.events, reference);
     if (!occurrence) {
-      throw new CalendarStoreError('notFound', `occurrence ${getOccurrenceKey(reference)} does not exist`);
+      throw createNotFoundError(reference);
     }
     return occurrence;
   }
@@ -194,7 +201,6 @@ export class InMemoryCalendarStore implements CalendarStore {
 
   private assertCalendarWritable(calendarId: string): void {
     this.assertWritesEnabled();
-    const calendar = this.state.calendars.find(({ id }) => id === calendarId);
-    assertWritable(calendar, calendarId);
+    assertWritable(getCalendar(this.state.calendars, calendarId));
   }
 }

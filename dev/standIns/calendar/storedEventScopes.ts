@@ -1,44 +1,61 @@
-import type { EventChanges, ScopeOption, WriteRestriction, WriteScope } from '@/services/calendarStore';
-import { getSeriesRestriction, isCalendarChange, isDateChange } from '@/services/device/calendar/writeRules';
+import type { EventChanges, WriteRestriction, WriteScope } from '@/services/calendarStore';
+import {
+  createRestrictedError,
+  getEffectiveChanges,
+  getSharedRestriction,
+  isDateChange,
+  isEmptyChange,
+} from '@/services/device/calendar/writeRules';
 
-import { toCalendarEvent, type StoredEvent, type StoredOccurrence } from './calendarState';
+import { toCalendarEvent, type StoredOccurrence } from './calendarState';
+import type { Update } from './storedEventWrites';
 
-export function getUpdateRestriction(
-  occurrence: StoredOccurrence,
+function getSeriesRestriction(
+  { storedEvent, timing }: StoredOccurrence,
   changes: EventChanges,
   scope: WriteScope,
 ): WriteRestriction | null {
-  const { hasAttendees, detachedFrom, weekdays } = occurrence.storedEvent;
-  const event = toCalendarEvent(occurrence);
-  if (!event.isRecurring) {
-    return hasAttendees && isCalendarChange(event, changes) ? 'hasAttendees' : null;
-  }
-  const seriesRestriction = getSeriesRestriction(event, changes, scope);
-  if (seriesRestriction) {
-    return seriesRestriction;
-  }
-  if (detachedFrom) {
+  if (storedEvent.detachedFrom) {
     return scope === 'futureEvents' ? 'detachedOccurrence' : null;
   }
-  if (hasAttendees) {
+  if (storedEvent.hasAttendees) {
     return 'hasAttendees';
   }
-  if (scope === 'thisEvent' || !weekdays) {
+  if (scope === 'thisEvent' || !storedEvent.weekdays) {
     return null;
   }
   if (changes.repeatRule !== undefined) {
     return 'ruleChange';
   }
-  return isDateChange(event, changes) ? 'pinnedDays' : null;
+  return isDateChange(timing, changes) ? 'pinnedDays' : null;
 }
 
-export function listDeleteScopes({ repeatRule, detachedFrom }: StoredEvent): ScopeOption[] {
-  if (!repeatRule && !detachedFrom) {
-    return [{ scope: 'thisEvent', restriction: null }];
+export function getUpdateRestriction(
+  occurrence: StoredOccurrence,
+  update: Update,
+  supportsEndlessAllDayRepeat: boolean,
+): WriteRestriction | null {
+  const event = toCalendarEvent(occurrence);
+  const changes = getEffectiveChanges(event, update.changes);
+  if (isEmptyChange(changes)) {
+    return null;
   }
-  return [
-    { scope: 'thisEvent', restriction: null },
-    { scope: 'futureEvents', restriction: detachedFrom ? 'detachedOccurrence' : null },
-    { scope: 'allEvents', restriction: null },
-  ];
+  const { hasAttendees = false } = occurrence.storedEvent;
+  return (
+    getSharedRestriction({ event, hasAttendees, supportsEndlessAllDayRepeat }, changes, update.scope) ??
+    (event.isRecurring ? getSeriesRestriction(occurrence, changes, update.scope) : null)
+  );
+}
+
+export function getDeleteRestriction(
+  { storedEvent }: StoredOccurrence,
+  scope: WriteScope,
+): WriteRestriction | null {
+  return storedEvent.detachedFrom && scope === 'futureEvents' ? 'detachedOccurrence' : null;
+}
+
+export function assertUnrestricted(scope: WriteScope, restriction: WriteRestriction | null): void {
+  if (restriction) {
+    throw createRestrictedError(scope, restriction);
+  }
 }

@@ -10,7 +10,7 @@ interface UpdateResult {
   updatedEvent: StoredEvent;
 }
 
-interface Update {
+export interface Update {
   changes: EventChanges;
   scope: WriteScope;
 }
@@ -102,7 +102,7 @@ function splitSeries(
   return { events: [...remainingEvents, updatedEvent], updatedEvent };
 }
 
-/** `update.changes` must have no key whose value is undefined. */
+/** `update.changes` comes from `getEffectiveChanges`. */
 export function applyUpdate(
   events: StoredEvent[],
   occurrence: StoredOccurrence,
