@@ -1,4 +1,4 @@
-import { addDays, type LocalDate } from '../localDate';
+import { addDays, getDateParts, type LocalDate } from '../localDate';
 import { isDueOnDate, type Recurrence } from '../todoRecurrence';
 import { includesDate } from './sortedDates';
 import type { RecurrencePeriod, Todo, TodoRecord } from './todo';
@@ -37,6 +37,16 @@ export function findNextDueDate(todo: RecurringTodo, fromDate: LocalDate): Local
     }
   }
   return null;
+}
+
+/** Returns a recurrence with the same due dates as `recurrence` from `today` on and, where possible, none before. */
+export function continueRecurrence(recurrence: Recurrence, today: LocalDate): Recurrence {
+  const { type, weekdays, startDate } = recurrence;
+  const nextDate = findNextDueDate({ recurrencePeriods: [createPeriod(recurrence)] }, today) ?? startDate;
+  // A start on the last day of a short month would move every later due date to that day.
+  const isClamped =
+    (type === 'monthly' || type === 'yearly') && getDateParts(nextDate).day !== getDateParts(startDate).day;
+  return { type, weekdays, startDate: isClamped ? startDate : nextDate };
 }
 
 export function createPeriod({ type, weekdays, startDate }: Recurrence): RecurrencePeriod {

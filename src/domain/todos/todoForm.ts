@@ -6,6 +6,8 @@ import { changeRecurrence, getCurrentRecurrence } from './recurrencePeriods';
 import { PRIORITIES, type Todo } from './todo';
 import { todoNotesSchema, todoTitleSchema } from './todoLimits';
 
+export const NO_WEEKDAY_MESSAGE = 'Choose at least one day';
+
 export const todoFormSchema = z
   .object({
     title: todoTitleSchema,
@@ -21,7 +23,7 @@ export const todoFormSchema = z
   })
   .refine(({ recurrenceType, weekdays }) => recurrenceType !== 'chosenWeekdays' || weekdays.length > 0, {
     path: ['weekdays'],
-    error: 'Choose at least one day',
+    error: NO_WEEKDAY_MESSAGE,
   });
 
 export type TodoFormValues = z.infer<typeof todoFormSchema>;

@@ -3,11 +3,17 @@ import type { Todo } from './todo';
 import { assignSortIndexes, sortTodos, type SortIndexChanges, type TodoOrder } from './todoOrder';
 import { listChildren, listDescendants, type Tree } from './tree';
 
-export interface TodoRowItem {
-  type: 'todo';
+export interface TreeRow {
   todo: Todo;
   /** 0 for a top row. */
   indentLevel: number;
+}
+
+export interface TodoRowItem extends TreeRow {
+  type: 'todo';
+  section: ListSection;
+  isFirst: boolean;
+  isLast: boolean;
 }
 
 export interface SectionItem {
@@ -25,9 +31,9 @@ export interface TreeView {
 }
 
 /** Returns a row for each of `todos`, followed by the rows of its children if it is expanded. */
-export function listTodoRows(todos: readonly Todo[], view: TreeView, indentLevel = 0): TodoRowItem[] {
+export function listTodoRows(todos: readonly Todo[], view: TreeView, indentLevel = 0): TreeRow[] {
   return todos.flatMap((todo) => {
-    const row: TodoRowItem = { type: 'todo', todo, indentLevel };
+    const row = { todo, indentLevel };
     if (!view.expandedIds.has(todo.id)) return row;
     const children = sortTodos(listChildren(view.tree, todo.id), view.order);
     return [row, ...listTodoRows(children, view, indentLevel + 1)];
@@ -38,8 +44,18 @@ export function listTodoRows(todos: readonly Todo[], view: TreeView, indentLevel
 export function listItems({ sections }: TodoList, view: TreeView, isCompletedShown: boolean): TodoListItem[] {
   return LIST_SECTIONS.filter((section) => sections[section].length > 0).flatMap((section) => {
     const title: SectionItem = { type: 'section', section, todoCount: sections[section].length };
-    const isFolded = section === 'completed' && !isCompletedShown;
-    return isFolded ? [title] : [title, ...listTodoRows(sections[section], view)];
+    if (section === 'completed' && !isCompletedShown) return [title];
+    const rowItems = listTodoRows(sections[section], view).map(
+      ({ todo, indentLevel }, index, rows): TodoRowItem => ({
+        type: 'todo',
+        todo,
+        indentLevel,
+        section,
+        isFirst: index === 0,
+        isLast: index === rows.length - 1,
+      }),
+    );
+    return [title, ...rowItems];
   });
 }
 

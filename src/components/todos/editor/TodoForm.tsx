@@ -1,0 +1,76 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm, useFormState } from 'react-hook-form';
+
+import { EditorHeader } from '@/components/ui/ScreenHeader';
+import { ScreenLayout } from '@/components/ui/ScreenLayout';
+import { ListGroup } from '@/components/ui/Surface';
+import type { LocalDate } from '@/domain/localDate';
+import { getParentError } from '@/domain/todos/parentError';
+import type { Todo } from '@/domain/todos/todo';
+import { todoFormSchema, type TodoFormValues } from '@/domain/todos/todoForm';
+import { useTodoActions, useTodos } from '@/state/todos/todoHooks';
+
+import { useEditorExit } from '../useEditorExit';
+import { ChildTodos } from './ChildTodos';
+import { EditorActions } from './EditorActions';
+import { FoldersField } from './FoldersField';
+import { HabitHistory } from './HabitHistory';
+import { ParentField } from './ParentField';
+import { PriorityField } from './PriorityField';
+import { TextFields } from './TextFields';
+import { TimingFields } from './TimingFields';
+
+interface TodoFormProps {
+  /** Undefined for a new todo. */
+  todo: Todo | undefined;
+  defaultValues: TodoFormValues;
+  /** The date in view. */
+  date: LocalDate;
+}
+
+export function TodoForm({ todo, defaultValues, date }: TodoFormProps): ReactNode {
+  const todos = useTodos();
+  const { saveTodo, stopRepeating, deleteTodo } = useTodoActions();
+  const { control, handleSubmit, setError, getValues } = useForm({
+    defaultValues,
+    resolver: zodResolver(todoFormSchema),
+  });
+  const { isDirty } = useFormState({ control });
+  const { discardSheet, closeAfter } = useEditorExit(isDirty);
+  const todoId = todo?.id ?? null;
+
+  function saveValues(values: TodoFormValues): boolean {
+    const parentError = getParentError(todos, todoId, values.parentId);
+    if (parentError !== null) setError('parentId', { message: parentError });
+    return parentError === null && saveTodo(todoId, values);
+  }
+
+  const save = (): void => void handleSubmit((values) => closeAfter(() => saveValues(values)))();
+
+  return (
+    <ScreenLayout header={<EditorHeader title={todo ? 'Edit todo' : 'New todo'} onSave={save} />}>
+      <TextFields control={control} isNew={!todo} onSubmit={save} />
+      {todo && todo.recurrencePeriods.length > 0 && <HabitHistory todo={todo} />}
+      <PriorityField control={control} />
+      <TimingFields control={control} todo={todo} />
+      <ListGroup>
+        <FoldersField control={control} />
+        <ParentField control={control} todoId={todoId} />
+      </ListGroup>
+      {todo && <ChildTodos todoId={todo.id} date={date} />}
+      {todo && (
+        <EditorActions
+          todo={todo}
+          date={date}
+          getText={getValues}
+          onStopRepeating={() =>
+            void handleSubmit((values) => closeAfter(() => saveValues(values) && stopRepeating(todo.id)))()
+          }
+          onDelete={() => closeAfter(() => deleteTodo(todo.id))}
+        />
+      )}
+      {discardSheet}
+    </ScreenLayout>
+  );
+}

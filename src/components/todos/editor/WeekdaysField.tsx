@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { ChoiceChip } from '@/components/ui/ChoiceChip';
+import { FieldError } from '@/components/ui/FieldError';
+import { spacing } from '@/constants/tokens';
+import { getWeekdayName } from '@/domain/dateFormat';
+import { listWeekdays } from '@/domain/localDate';
+import { NO_WEEKDAY_MESSAGE } from '@/domain/todos/todoForm';
+import { useSetting } from '@/state/settings';
+
+import type { TodoFieldProps } from './todoControl';
+
+export function WeekdaysField({ control }: TodoFieldProps): ReactNode {
+  const firstWeekday = useSetting('firstWeekday');
+  const { value: weekdays, onChange } = useController({ control, name: 'weekdays' }).field;
+
+  function toggleWeekday(weekday: number): void {
+    onChange(
+      weekdays.includes(weekday) ? weekdays.filter((other) => other !== weekday) : [...weekdays, weekday],
+    );
+  }
+
+  return (
+    <View style={styles.field}>
+      <View style={styles.chips}>
+        {listWeekdays(firstWeekday).map((weekday) => (
+          <View key={weekday} style={styles.chip}>
+            <ChoiceChip
+              text={getWeekdayName(weekday).charAt(0)}
+              label={getWeekdayName(weekday)}
+              isSelected={weekdays.includes(weekday)}
+              onPress={() => toggleWeekday(weekday)}
+            />
+          </View>
+        ))}
+      </View>
+      <FieldError message={weekdays.length === 0 ? NO_WEEKDAY_MESSAGE : undefined} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { padding: spacing.md, gap: spacing.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xxs },
+  chip: { flexGrow: 1 },
+});

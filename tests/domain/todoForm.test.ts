@@ -1,0 +1,104 @@
+import { createDateFormatter } from '@/domain/dateFormat';
+import { toInstantMs } from '@/domain/localDate';
+import { findNextFreeHour } from '@/domain/todos/nextFreeHour';
+import { applyFormValues, getFormValues, getNewFormValues, todoFormSchema } from '@/domain/todos/todoForm';
+import { formatSchedule } from '@/domain/todos/todoLabels';
+import { folderNameSchema } from '@/domain/todos/todoLimits';
+import { getTodoStatus } from '@/domain/todos/todoStatus';
+
+import { buildHabit, buildTodo } from '../support/todoBuilders';
+
+const TODAY = '2027-01-13';
+
+function parseForm(fields) {
+  return todoFormSchema.safeParse({ ...getNewFormValues({}, TODAY), title: 'Read', ...fields });
+}
+
+function editTodo(todo, fields) {
+  return applyFormValues(todo, { ...getFormValues(todo, TODAY), ...fields }, TODAY);
+}
+
+describe('validation', () => {
+  test.each([
+    ['title', 'Enter a title', { title: ' \n ' }],
+    ['title', 'Use at most 200 characters', { title: 'a'.repeat(201) }],
+    ['notes', 'Use at most 5,000 characters', { notes: 'a'.repeat(5001) }],
+    ['weekdays', 'Choose at least one day', { recurrenceType: 'chosenWeekdays' }],
+  ])('the field %s reports "%s"', (field, message, fields) => {
+    expect(parseForm(fields).error.issues).toMatchObject([{ path: [field], message }]);
+  });
+
+  test('an emoji counts as one character', () => {
+    expect(parseForm({ title: '🌱'.repeat(200) }).success).toBe(true);
+  });
+
+  test('a pasted title becomes one trimmed line', () => {
+    expect(parseForm({ title: ' Call\r\nSam \n' }).data.title).toBe('Call Sam');
+  });
+
+  test('a folder name has at most 60 characters', () => {
+    expect(folderNameSchema.safeParse('a'.repeat(61)).error.issues[0].message).toBe(
+      'Use at most 60 characters',
+    );
+  });
+});
+
+describe('editing', () => {
+  const habit = buildHabit('read', {}, { checkedDates: ['2027-01-12'] });
+
+  test('unchanged values leave a habit as it was', () => {
+    expect(editTodo(habit, {})).toEqual(habit);
+  });
+
+  test('a habit that becomes a one-time todo still shows its past checks', () => {
+    expect(getTodoStatus(editTodo(habit, { recurrenceType: 'none' }), '2027-01-12')).toBe('checked');
+  });
+
+  test('a todo that starts to repeat loses its due date', () => {
+    expect(editTodo(buildTodo('call', { dueDate: TODAY }), { recurrenceType: 'daily' }).dueDate).toBeNull();
+  });
+
+  test('choosing a recurrence resumes a stopped habit', () => {
+    const resumedHabit = editTodo(buildTodo('read', { isStopped: true }), { recurrenceType: 'daily' });
+
+    expect(getTodoStatus(resumedHabit, TODAY)).toBe('unchecked');
+  });
+});
+
+describe('formatSchedule', () => {
+  test.each([
+    ['Due yesterday', buildTodo('todo', { dueDate: '2027-01-12' })],
+    ['Due Fri, Jan 15', buildTodo('todo', { dueDate: '2027-01-15' })],
+    ['Due Jan 15, 2028', buildTodo('todo', { dueDate: '2028-01-15' })],
+    ['Wed, Sun', buildHabit('todo', { type: 'chosenWeekdays', weekdays: [0, 3] })],
+    ['Monthly on the 13th', buildHabit('todo', { type: 'monthly', startDate: TODAY })],
+    ['Weekends · next Sat, Jan 16', buildHabit('todo', { type: 'weekends' })],
+    ['Skipped · Every day', buildHabit('todo', {}, { skippedDates: [TODAY] })],
+    ['No longer repeats', buildTodo('todo', { isStopped: true })],
+  ])('it gives "%s"', (expectedText, todo) => {
+    const context = { today: TODAY, firstWeekday: 'mon', formatters: createDateFormatter(1) };
+
+    expect(formatSchedule(todo, TODAY, context)).toBe(expectedText);
+  });
+});
+
+describe('findNextFreeHour at 11:20', () => {
+  const buildEvent = (startMinute, endMinute) => ({
+    isAllDay: false,
+    startMs: toInstantMs(TODAY, startMinute),
+    endMs: toInstantMs(TODAY, endMinute),
+  });
+
+  test.each([
+    ['an empty today', TODAY, 12, () => []],
+    ['another date', '2027-01-14', 9, () => []],
+    ['a day with an event until 13:30', TODAY, 14, () => [buildEvent(720, 810)]],
+    ['a day with an event that ends at 12:00', TODAY, 12, () => [buildEvent(660, 720)]],
+    ['a day with an all-day event', TODAY, 12, () => [{ isAllDay: true, firstDate: TODAY, lastDate: TODAY }]],
+    ['a full day', TODAY, 12, () => [buildEvent(0, 1440)]],
+  ])('on %s (%s) it starts at hour %i', (_, date, expectedHour, listEvents) => {
+    const timing = findNextFreeHour(listEvents(), date, toInstantMs(TODAY, 680));
+
+    expect(new Date(timing.startMs).getHours()).toBe(expectedHour);
+  });
+});
