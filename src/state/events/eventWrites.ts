@@ -1,0 +1,123 @@
+/* Each write updates the device calendar, then the overlays and the cache, and does not wait for the next read. */
+import { getOccurrenceReference, type CalendarEvent } from '@/domain/calendarEvent';
+import {
+  moveFutureOverlays,
+  moveOccurrenceOverlay,
+  removeEventOverlays,
+  removeFutureOverlays,
+  removeOccurrenceOverlay,
+  setOverlay,
+  setSeriesOverlay,
+  type ColorChoice,
+} from '@/domain/eventOverlay';
+import { copyOverlaysToContinuation, removeOrphanedOverlays } from '@/domain/seriesOverlays';
+import type { EventChanges, EventInput, WriteScope } from '@/services/calendarStore';
+
+import type { AppContextValue } from '../appContext';
+import { refreshCalendarData } from '../calendarAccess';
+import { getOverlayStore } from '../overlays';
+import { applyEventChanges, replaceCachedEvent } from './eventCache';
+import { runWithListings } from './seriesListing';
+
+interface EventUpdate {
+  changes: EventChanges;
+  scope: WriteScope;
+  choice?: ColorChoice;
+}
+
+/** Reads again after a failure too, since its cause can be a change that another app made. */
+async function writeAndRefresh<Result>(
+  context: AppContextValue,
+  write: () => Promise<Result>,
+): Promise<Result> {
+  try {
+    return await write();
+  } finally {
+    void refreshCalendarData(context);
+  }
+}
+
+export function createEvent(
+  context: AppContextValue,
+  input: EventInput,
+  color: string | null,
+): Promise<void> {
+  return writeAndRefresh(context, async () => {
+    const { eventId } = await context.services.calendarStore.createEvent(input);
+    const { calendarId, title, location, notes, timing, repeatRule } = input;
+    const fields = { calendarId, title, location, notes, url: '', isRecurring: repeatRule !== null };
+    replaceCachedEvent(context.queryClient, null, { id: eventId, seriesId: eventId, ...fields, ...timing });
+    const { updateOverlays } = getOverlayStore(context).getState();
+    updateOverlays((overlays) => setOverlay(overlays, { eventId, start: null }, color));
+  });
+}
+
+/** Resolves to the edited occurrence, whose id and start can both be new. */
+export function updateEvent(
+  context: AppContextValue,
+  event: CalendarEvent,
+  { changes, scope, choice }: EventUpdate,
+): Promise<CalendarEvent> {
+  return writeAndRefresh(context, async () => {
+    const { result: reference, comparison } = await runWithListings(context, event, () =>
+      context.services.calendarStore.updateEvent(getOccurrenceReference(event), changes, scope),
+    );
+    const updatedEvent = applyEventChanges(event, changes, reference.eventId);
+    // A moved occurrence is cached under its old id before the write.
+    replaceCachedEvent(context.queryClient, applyEventChanges(event, changes), null);
+    replaceCachedEvent(context.queryClient, event, updatedEvent);
+
+    const { updateOverlays } = getOverlayStore(context).getState();
+    updateOverlays((overlays) => {
+      if (scope === 'thisEvent') {
+        const movedOverlays = moveOccurrenceOverlay(overlays, { event, updatedEvent, choice });
+        return comparison
+          ? copyOverlaysToContinuation(movedOverlays, comparison, updatedEvent.id)
+          : movedOverlays;
+      }
+      const movedOverlays = moveFutureOverlays(overlays, { event, updatedEvent, choice });
+      return comparison ? removeOrphanedOverlays(movedOverlays, comparison) : movedOverlays;
+    });
+    return updatedEvent;
+  });
+}
+
+/** Changes only the display color, which leaves the device calendar untouched. Returns false on failure. */
+export function recolorEvent(
+  context: AppContextValue,
+  event: CalendarEvent,
+  { scope, choice }: { scope: WriteScope; choice: ColorChoice },
+): boolean {
+  const { updateOverlays } = getOverlayStore(context).getState();
+  return updateOverlays((overlays) =>
+    scope === 'allEvents'
+      ? setSeriesOverlay(overlays, event, choice.color)
+      : moveOccurrenceOverlay(overlays, { event, updatedEvent: event, choice }),
+  );
+}
+
+export function deleteEvent(
+  context: AppContextValue,
+  event: CalendarEvent,
+  scope: WriteScope,
+): Promise<void> {
+  return writeAndRefresh(context, async () => {
+    const { comparison } = await runWithListings(context, event, () =>
+      context.services.calendarStore.deleteEvent(getOccurrenceReference(event), scope),
+    );
+    replaceCachedEvent(context.queryClient, event, null);
+
+    const { updateOverlays } = getOverlayStore(context).getState();
+    updateOverlays((overlays) => {
+      if (scope === 'thisEvent') {
+        const remainingOverlays = removeOccurrenceOverlay(overlays, event);
+        return comparison ? copyOverlaysToContinuation(remainingOverlays, comparison) : remainingOverlays;
+      }
+      const remainingOverlays =
+        scope === 'allEvents'
+          ? removeEventOverlays(overlays, [event.id, event.seriesId])
+          : removeFutureOverlays(overlays, event);
+      return comparison ? removeOrphanedOverlays(remainingOverlays, comparison) : remainingOverlays;
+    });
+  });
+}
