@@ -1,13 +1,14 @@
+import type { WidgetSnapshot } from '@/domain/widgets/widgetSnapshot';
 import type { WidgetPublisher } from '@/services/widgetPublisher';
-
-type Snapshot = Parameters<WidgetPublisher['publish']>[0];
 
 export class FakeWidgetPublisher implements WidgetPublisher {
   shouldFail = false;
-  snapshot: Snapshot | null = null;
+  publishCount = 0;
+  snapshot: WidgetSnapshot | null = null;
 
-  async publish(snapshot: Snapshot): Promise<void> {
+  async publish(snapshot: WidgetSnapshot): Promise<void> {
     if (this.shouldFail) throw new Error('shouldFail is set, so the snapshot was not published');
+    this.publishCount++;
     this.snapshot = snapshot;
   }
 }

@@ -7,7 +7,9 @@ export type AppLink =
   | { kind: 'todo'; todoId: string }
   | { kind: 'malformed' };
 
-const LINK_PREFIX = 'hourworth://';
+/** Opens the app where the user left it. Every other link starts with it. */
+export const HOME_LINK = 'hourworth://';
+
 const LINK_PATH_PATTERN = /^hourworth:([^?#]*)/i;
 const EPOCH_MS_PATTERN = /^-?\d{1,14}$/;
 /** A development build launches the app with a link of its own under this host. */
@@ -18,15 +20,15 @@ const LINKABLE_DATES: DateRange = { firstDate: '1900-01-01', lastDate: '2999-12-
 const MALFORMED_LINK: AppLink = { kind: 'malformed' };
 
 export function buildDateLink(date: LocalDate): string {
-  return `${LINK_PREFIX}date/${date}`;
+  return `${HOME_LINK}date/${date}`;
 }
 
 export function buildEventLink({ eventId, start }: OccurrenceReference): string {
-  return `${LINK_PREFIX}event/${encodeURIComponent(eventId)}/${start}`;
+  return `${HOME_LINK}event/${encodeURIComponent(eventId)}/${start}`;
 }
 
 export function buildTodoLink(todoId: string): string {
-  return `${LINK_PREFIX}todo/${encodeURIComponent(todoId)}`;
+  return `${HOME_LINK}todo/${encodeURIComponent(todoId)}`;
 }
 
 function isLinkableDate(text: string): boolean {

@@ -1,3 +1,6 @@
+import type { WidgetSnapshot } from '@/domain/widgets/widgetSnapshot';
+
 export interface WidgetPublisher {
-  publish(snapshot: unknown): Promise<void>;
+  /** Replaces everything that the home screen widgets have stored. */
+  publish(snapshot: WidgetSnapshot): Promise<void>;
 }
