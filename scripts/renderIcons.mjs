@@ -1,11 +1,12 @@
 // Renders every icon and splash image from assets/mark.svg. Run it after a change to the mark.
-import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { chromium } from '@playwright/test';
 
-const PROJECT_DIRECTORY = path.resolve(import.meta.dirname, '..');
+import { CHROMIUM_LAUNCH_OPTIONS } from '../tests/browser/support/chromium.ts';
+import { PROJECT_DIRECTORY } from './expoCli.mjs';
+
 const GRAPHITE = 'linear-gradient(#2B2B31, #141417)';
 const ON_DARK = { glass: '#F4F4F5', coins: '#6FD6A2' };
 const ON_LIGHT = { glass: '#18181B', coins: '#0B7345' };
@@ -23,10 +24,7 @@ const IMAGES = [
 ];
 
 const markSvg = readFileSync(path.join(PROJECT_DIRECTORY, 'assets/mark.svg'), 'utf8');
-const browser = await chromium.launch({
-  executablePath:
-    process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim(),
-});
+const browser = await chromium.launch(CHROMIUM_LAUNCH_OPTIONS);
 const page = await browser.newPage();
 
 for (const { file, size, scale, colors, background = 'transparent' } of IMAGES) {
