@@ -39,11 +39,11 @@ export function isKnownTimeZone(timeZone: string): boolean {
 
 /** Returns the instant at which a UTC clock reads what a clock in `timeZone` reads at `instantMs`. */
 function getWallClockMs(instantMs: number, timeZone: string): number {
-  const parts = getFormat(timeZone).formatToParts(instantMs);
-  const getPart = (type: string): number => Number(parts.find((part) => part.type === type)?.value);
+  // The en-US text has the form `5/17/2027, 09:30`.
+  const numbers = getFormat(timeZone).format(instantMs).split(/\D+/).map(Number);
+  const [month = NaN, day = NaN, year = NaN, hour = NaN, minute = NaN] = numbers;
   // With `hour12: false`, some engines write midnight as hour 24.
-  const hour = getPart('hour') % HOURS_PER_DAY;
-  return Date.UTC(getPart('year'), getPart('month') - 1, getPart('day'), hour, getPart('minute'));
+  return Date.UTC(year, month - 1, day, hour % HOURS_PER_DAY, minute);
 }
 
 export function getZonedTime(instantMs: number, timeZone: string): ZonedTime {

@@ -8,7 +8,7 @@ import {
   listStarts,
 } from './support/calendarFixtures';
 
-describe.each(DEVICE_BACKENDS.slice(0, 2))('%s', (_name, createBackend) => {
+describe.each(DEVICE_BACKENDS)('%s', (_name, createBackend) => {
   let store, provider, addEvent;
 
   beforeEach(() => {

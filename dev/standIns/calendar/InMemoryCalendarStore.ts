@@ -26,7 +26,7 @@ import {
   isEmptyChange,
   listDeleteScopes,
   listUpdateScopes,
-} from '@/services/device/calendar/writeRules';
+} from '@/services/calendarWriteRules';
 import type { PermissionStatus } from '@/services/permissionStatus';
 
 import {

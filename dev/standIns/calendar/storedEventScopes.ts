@@ -5,7 +5,7 @@ import {
   getSharedRestriction,
   isDateChange,
   isEmptyChange,
-} from '@/services/device/calendar/writeRules';
+} from '@/services/calendarWriteRules';
 
 import { toCalendarEvent, type StoredOccurrence } from './calendarState';
 import type { Update } from './storedEventWrites';

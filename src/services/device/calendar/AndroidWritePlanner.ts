@@ -112,7 +112,12 @@ export class AndroidWritePlanner {
       repeatRule: getRemainingRule(series, nextDate, 0),
     };
     const plan = this.planCopy(continuation, removal);
-    return typeof plan === 'string' ? plan : async () => void (await plan());
+    if (typeof plan === 'string') {
+      return plan;
+    }
+    return async () => {
+      await plan();
+    };
   }
 
   private async planFutureRemoval(): Promise<WritePlan<void>> {

@@ -1,12 +1,12 @@
 import type { DeviceCalendar, OccurrenceReference } from '@/domain/calendarEvent';
 import type { DateRange } from '@/domain/localDate';
 import { CalendarStoreError, type EventListing } from '@/services/calendarStore';
+import { assertWritable, createNotFoundError, getCalendar } from '@/services/calendarWriteRules';
 
 import type { CalendarPlatform, LoadedOccurrence } from './calendarPlatform';
 import type { CalendarProvider, NativeCalendar } from './calendarProvider';
 import { isListable, toDeviceCalendar } from './nativeEvents';
 import { findOccurrence, listCalendarEvents, type ListedOccurrence } from './nativeListing';
-import { assertWritable, createNotFoundError, getCalendar } from './writeRules';
 
 /** The device's calendars for the duration of one store operation. */
 export class CalendarSession {

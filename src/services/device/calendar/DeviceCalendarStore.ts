@@ -10,6 +10,13 @@ import {
   type ScopeOption,
   type WriteScope,
 } from '@/services/calendarStore';
+import {
+  assertScopeListed,
+  assertValidInput,
+  assertValidSchedule,
+  listDeleteScopes,
+  listUpdateScopes,
+} from '@/services/calendarWriteRules';
 import type { PermissionStatus } from '@/services/permissionStatus';
 
 import type { CalendarPlatform } from './calendarPlatform';
@@ -18,13 +25,6 @@ import { CalendarSession } from './CalendarSession';
 import { toDeviceCalendar } from './nativeEvents';
 import { truncateToSeconds } from './nativeTiming';
 import { executePlan, listScopeOptions, planUpdate } from './writePlanning';
-import {
-  assertScopeListed,
-  assertValidInput,
-  assertValidSchedule,
-  listDeleteScopes,
-  listUpdateScopes,
-} from './writeRules';
 
 const PERMISSION_POLL_COUNT = 5;
 const PERMISSION_POLL_INTERVAL_MS = 200;

@@ -8,6 +8,7 @@ import {
 import type { RepeatRule } from '@/domain/repeatRule';
 import { getDeviceTimeZone, isKnownTimeZone } from '@/domain/zonedTime';
 import type { EventChanges } from '@/services/calendarStore';
+import { isAllDayToggle, omitUndefinedValues } from '@/services/calendarWriteRules';
 
 import type { AndroidOccurrence } from './androidOccurrence';
 import { getStartMs, listSeriesEvents } from './androidSeries';
@@ -16,7 +17,6 @@ import { replaceReminders } from './nativeAlarms';
 import { assertRemoved, isStillListed } from './nativeListing';
 import { toNativeRule } from './nativeRules';
 import { formatInstant, MS_PER_SECOND, toNativeDates } from './nativeTiming';
-import { isAllDayToggle, omitUndefinedValues } from './writeRules';
 
 interface NewRow {
   calendarId: string;

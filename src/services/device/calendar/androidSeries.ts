@@ -80,7 +80,8 @@ export async function inspectSeries(
   const dayCount = Math.max(horizon.minDayCount, periodDayCount * horizon.periodCount);
   const range = getSurroundingRange(occurrenceDate, dayCount);
 
-  const seriesEvents = await listSeriesEvents(occurrence, range);
+  // `range` is in the zone of the series and the query in that of the device, hence the extra day.
+  const seriesEvents = await listSeriesEvents(occurrence, getSurroundingRange(occurrenceDate, dayCount + 1));
   const instances = seriesEvents.filter(({ id }) => id === event.id);
   const listedDates = instances.map(getStartDate).filter((date) => isDateInRange(date, range));
   const { isSimple, missingDates } = compareSeries(series, listedDates, range);

@@ -1,6 +1,7 @@
 import { getOccurrenceReference, type EventTiming, type OccurrenceReference } from '@/domain/calendarEvent';
 import { getDeviceTimeZone } from '@/domain/zonedTime';
 import type { CalendarStore, EventChanges, WriteRestriction, WriteScope } from '@/services/calendarStore';
+import { isAllDayToggle, isDateChange, omitUndefinedValues } from '@/services/calendarWriteRules';
 
 import type { LoadedOccurrence, WritePlan } from './calendarPlatform';
 import type { IosCalendarProvider, NativeAlarm, NativeEvent, NativeEventFields } from './calendarProvider';
@@ -10,7 +11,6 @@ import { readAlarms, replaceReminders } from './nativeAlarms';
 import { assertRemoved, type ListedOccurrence } from './nativeListing';
 import { toNativeRule } from './nativeRules';
 import { readTiming, toNativeDates } from './nativeTiming';
-import { isAllDayToggle, isDateChange, omitUndefinedValues } from './writeRules';
 
 function toNativeFields(changes: EventChanges, alarms: readonly NativeAlarm[]): NativeEventFields {
   const { calendarId, title, location, notes, timing, reminderMinutes, repeatRule } = changes;

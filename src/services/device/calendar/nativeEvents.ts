@@ -1,11 +1,10 @@
 import tinycolor from 'tinycolor2';
 
+import { DEFAULT_CALENDAR_COLOR } from '@/constants/calendarColors';
 import type { CalendarEvent, DeviceCalendar } from '@/domain/calendarEvent';
 
 import type { NativeCalendar, NativeEventData } from './calendarProvider';
 import { readTiming, type AllDayZone } from './nativeTiming';
-
-const DEFAULT_CALENDAR_COLOR = '#6B7280';
 
 /** iOS reports `cancelled`, Android `canceled`. */
 export function isCanceled({ status }: NativeEventData): boolean {

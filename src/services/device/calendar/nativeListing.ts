@@ -13,8 +13,8 @@ import { readTiming, type AllDayZone } from './nativeTiming';
 
 /** EventKit silently cuts a query off after four years. */
 const MAX_QUERY_DAY_COUNT = 1400;
-/** Covers the largest difference between two zones, such as UTC and the device's for an all-day event. */
-const PADDING_DAY_COUNT = 2;
+/** Covers the offset of the device zone from UTC, in which Android stores all-day events. */
+const PADDING_DAY_COUNT = 1;
 
 export interface ListedOccurrence {
   calendar: NativeCalendar;
@@ -22,7 +22,7 @@ export interface ListedOccurrence {
   event: CalendarEvent;
 }
 
-/** Returns the occurrences that touch `range` in any zone, and some that border on it. */
+/** Returns the occurrences that touch `range`, and some that border on it. */
 export function listNativeEvents(calendar: NativeCalendar, range: DateRange): Promise<NativeEvent[]> {
   return calendar.listEvents(
     new Date(toInstantMs(addDays(range.firstDate, -PADDING_DAY_COUNT))),

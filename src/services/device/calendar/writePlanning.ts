@@ -1,14 +1,14 @@
 import { getOccurrenceReference, type OccurrenceReference } from '@/domain/calendarEvent';
 import type { EventChanges, ScopeOption, WriteScope } from '@/services/calendarStore';
-
-import type { LoadedOccurrence, WritePlan } from './calendarPlatform';
-import { truncateToSeconds } from './nativeTiming';
 import {
   createRestrictedError,
   getEffectiveChanges,
   getSharedRestriction,
   isEmptyChange,
-} from './writeRules';
+} from '@/services/calendarWriteRules';
+
+import type { LoadedOccurrence, WritePlan } from './calendarPlatform';
+import { truncateToSeconds } from './nativeTiming';
 
 interface UpdateRequest {
   changes: EventChanges;

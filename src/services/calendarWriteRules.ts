@@ -8,13 +8,14 @@ import {
   type OccurrenceReference,
 } from '@/domain/calendarEvent';
 import type { RepeatRule } from '@/domain/repeatRule';
+
 import {
   CalendarStoreError,
   type EventChanges,
   type EventInput,
   type WriteRestriction,
   type WriteScope,
-} from '@/services/calendarStore';
+} from './calendarStore';
 
 interface UpdateTarget {
   event: CalendarEvent;
