@@ -1,20 +1,23 @@
 import type { DeviceLocale } from './deviceLocale';
+import { normalizeNumberText } from './numberText';
 import type { DateFormat, Settings } from './settings';
 
-const SAMPLE_DATE = new Date(2033, 10, 22);
-
-/** Returns the date format whose field order and separator are closest to those of `languageTag`. */
+/**
+ * Returns the date format whose field order and separator are closest to those of `languageTag`. It reads a
+ * formatted sample, so that it does not depend on how an engine labels the fields in `formatToParts`.
+ */
 function detectDateFormat(languageTag: string): DateFormat {
-  const parts = new Intl.DateTimeFormat(languageTag, {
+  const dateTimeFormat = new Intl.DateTimeFormat(languageTag, {
     year: 'numeric',
     month: '2-digit',
     day: '2-digit',
-  }).formatToParts(SAMPLE_DATE);
-  const firstField = parts.find((part) => part.type !== 'literal')?.type;
-  const separator = parts.find((part) => part.type === 'literal')?.value.trim();
+  });
+  const sample = normalizeNumberText(dateTimeFormat.format(new Date(2033, 10, 22, 12)));
+  const [, firstField = '', separator] = /(\d+)(\D)/.exec(sample) ?? [];
 
-  if (firstField === 'year') return separator === '/' ? 7 : 6;
-  if (firstField === 'month') return 1;
+  // The year differs from 2033 in a locale with another calendar system, so its length identifies it.
+  if (firstField.length === 4) return separator === '/' ? 7 : 6;
+  if (firstField === '11') return 1;
   if (separator === '.') return 5;
   return languageTag.startsWith('en') ? 2 : 4;
 }

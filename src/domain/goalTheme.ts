@@ -1,6 +1,15 @@
-import { addDays, addMonths, type FirstWeekday, type LocalDate } from './localDate';
+import { formatMonth, formatMonthAndYear, type DateFormatter } from './dateFormat';
+import {
+  addDays,
+  addMonths,
+  getDateParts,
+  getWeekRange,
+  type FirstWeekday,
+  type LocalDate,
+} from './localDate';
 import { getPeriodKey, type PeriodScope } from './periodKey';
 import type { CalendarView } from './settings';
+import { countCodePoints, formatCount } from './text';
 import { DAYS_PER_WEEK } from './time';
 
 /** In code points. */
@@ -21,6 +30,12 @@ interface ViewSelection {
   view: CalendarView;
   date: LocalDate;
   firstWeekday: FirstWeekday;
+}
+
+interface PeriodLabelOptions {
+  today: LocalDate;
+  firstWeekday: FirstWeekday;
+  dateFormatter: DateFormatter;
 }
 
 export const SCOPE_LABELS: Record<PeriodScope, string> = {
@@ -63,4 +78,36 @@ export function addPeriods(scope: DatedScope, date: LocalDate, periodCount: numb
     case 'day':
       return addDays(date, periodCount);
   }
+}
+
+/** `2027`, `January`, `Jan 11 – 17` or `Thu, Jan 14`. A period outside the year of `today` names its year. */
+export function formatPeriod(
+  scope: DatedScope,
+  date: LocalDate,
+  { today, firstWeekday, dateFormatter }: PeriodLabelOptions,
+): string {
+  const { year } = getDateParts(date);
+  const currentYear = getDateParts(today).year;
+  switch (scope) {
+    case 'year':
+      return String(year);
+    case 'month':
+      return year === currentYear ? formatMonth(date) : formatMonthAndYear(date);
+    case 'week': {
+      const week = getWeekRange(date, firstWeekday);
+      const lastYear = getDateParts(week.lastDate).year;
+      const label = dateFormatter.formatDateRange(week);
+      return lastYear === currentYear ? label : `${label}, ${lastYear}`;
+    }
+    case 'day':
+      return year === currentYear ? dateFormatter.formatWeekdayDate(date) : dateFormatter.formatDate(date);
+  }
+}
+
+/** Returns the message for a `text` over the limit, or null. */
+export function getLengthError(text: string): string | null {
+  const excessCount = countCodePoints(text) - MAX_GOAL_THEME_LENGTH;
+  return excessCount > 0
+    ? `A theme can have ${MAX_GOAL_THEME_LENGTH} characters. Remove ${formatCount(excessCount, 'character')} to save it.`
+    : null;
 }

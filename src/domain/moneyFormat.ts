@@ -1,4 +1,5 @@
 import { getMinorUnitDigits, type CurrencyCode } from './cost';
+import { normalizeNumberText } from './numberText';
 
 export interface MoneyFormatter {
   /** Formats minor units with all decimals: `$40.00`. */
@@ -26,6 +27,13 @@ export function getCurrencyFormat(
     });
   numberFormats.set(key, numberFormat);
   return numberFormat;
+}
+
+/** `$`, `CA$`, `CHF` */
+export function getCurrencySymbol(languageTag: string, currency: CurrencyCode): string {
+  return normalizeNumberText(getCurrencyFormat(languageTag, currency, 0).format(0))
+    .replace('0', '')
+    .trim();
 }
 
 export function createMoneyFormatter(languageTag: string, currency: CurrencyCode): MoneyFormatter {
