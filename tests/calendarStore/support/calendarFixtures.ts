@@ -3,7 +3,7 @@ import { format } from 'date-fns';
 import { getOccurrenceReference } from '@/domain/calendarEvent';
 
 export const MAY = { firstDate: '2027-05-01', lastDate: '2027-05-31' };
-export const YEAR = { firstDate: '2027-01-01', lastDate: '2027-12-31' };
+const YEAR = { firstDate: '2027-01-01', lastDate: '2027-12-31' };
 
 /** `start` is a wall-clock time in the device zone, such as `2027-05-03 09:00`. */
 export function buildTiming(start, durationMinutes = 60) {

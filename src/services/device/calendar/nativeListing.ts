@@ -51,7 +51,7 @@ export async function listCalendarEvents(
  * Matches on both id and start. The library's own lookups are unsafe: on iOS they match on the start alone
  * and can return another event, and on Android they return the series.
  */
-export async function findInCalendar(
+async function findInCalendar(
   calendar: NativeCalendar,
   { eventId, start }: OccurrenceReference,
   allDayZone: AllDayZone,
