@@ -1,4 +1,5 @@
 import { getDayTodos } from '@/domain/todos/dayTodos';
+import { findDropIndex, getRowShift } from '@/domain/todos/rowReorder';
 import { applyTodoChange } from '@/domain/todos/todoChange';
 import { buildTodoList, countOpenTodosByListId } from '@/domain/todos/todoList';
 import { listItems, listSiblingSpans, planMove } from '@/domain/todos/todoRows';
@@ -179,5 +180,36 @@ describe('reordering', () => {
     const items = listItems(buildList(todos), createView(todos, 'priority'), false);
 
     expect(listSiblingSpans(items, itemIndex).map((span) => span.startIndex)).toEqual(expectedIndexes);
+  });
+});
+
+describe('dragging the second of four 50-point rows', () => {
+  const getSiblingBounds = (index) =>
+    index >= 0 && index < 4 ? { top: index * 50, bottom: index * 50 + 50 } : undefined;
+
+  test.each([
+    [24, 1],
+    [26, 2],
+    [900, 3],
+    [-24, 1],
+    [-900, 0],
+  ])('by %i points drops it at index %i', (distance, expectedIndex) => {
+    expect(findDropIndex(1, { top: 50 + distance, bottom: 100 + distance }, getSiblingBounds)).toBe(
+      expectedIndex,
+    );
+  });
+
+  test.each([
+    [0, [50, 0, 0, 0]],
+    [1, [0, 0, 0, 0]],
+    [3, [0, 0, -50, -50]],
+  ])('over index %i shifts the rows by %j', (targetIndex, expectedShifts) => {
+    const move = {
+      source: { startIndex: 1, endIndex: 2 },
+      target: { startIndex: targetIndex, endIndex: targetIndex + 1 },
+      sourceHeight: 50,
+    };
+
+    expect([0, 1, 2, 3].map((index) => getRowShift(move, index))).toEqual(expectedShifts);
   });
 });

@@ -11,6 +11,7 @@ import {
 import { isDueOnDate, RECURRENCE_TYPES } from '@/domain/todoRecurrence';
 import {
   changeRecurrence,
+  continueRecurrence,
   findNextDueDate,
   getCurrentRecurrence,
   isHabitDueOnDate,
@@ -203,6 +204,27 @@ describe('changeRecurrence', () => {
         PROPERTY_OPTIONS,
       );
     });
+  });
+});
+
+describe('continueRecurrence', () => {
+  test('the copy of a daily recurrence starts today', () => {
+    expect(continueRecurrence(buildRecurrence(), '2027-02-10').startDate).toBe('2027-02-10');
+  });
+
+  test('the copy has the same due dates from today on', () => {
+    fc.assert(
+      fc.property(recurrenceArbitrary, dateArbitrary, (recurrence, today) => {
+        const range = createDateRange(today, 400);
+        expect(listDueDates(continueRecurrence(recurrence, today), range)).toEqual(
+          listDueDates(recurrence, range),
+        );
+      }),
+      {
+        ...PROPERTY_OPTIONS,
+        examples: [[buildRecurrence({ type: 'monthly', startDate: '2027-01-31' }), '2027-02-10']],
+      },
+    );
   });
 });
 

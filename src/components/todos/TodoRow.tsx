@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, type ColorTone } from '@/components/ui/AppText';
+import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { PressTarget } from '@/components/ui/PressTarget';
+import { useColors } from '@/components/ui/theme';
+import { PRIORITY_COLORS } from '@/constants/priorityColors';
 import { spacing } from '@/constants/tokens';
 import type { LocalDate } from '@/domain/localDate';
-import type { Priority, Progress, Todo } from '@/domain/todos/todo';
+import type { Progress, Todo } from '@/domain/todos/todo';
 import { PRIORITY_LABELS } from '@/domain/todos/todoLabels';
 import { useDensityTokens } from '@/state/display';
 import { useTodoActions } from '@/state/todos/todoHooks';
@@ -36,8 +38,6 @@ export interface TodoRowProps {
   accessibilityActions?: RowAction[];
   trailing?: ReactNode;
 }
-
-const FLAG_TONES: Record<Priority, ColorTone> = { 0: 'mutedText', 1: 'link', 2: 'streak', 3: 'danger' };
 
 /** Later levels indent less, so that the deepest row still has room for its title on a narrow phone. */
 export function getIndentWidth(indentLevel: number): number {
@@ -115,6 +115,7 @@ export function TodoRow({
   trailing,
 }: TodoRowProps): ReactNode {
   const { rowMinHeight, rowPadding } = useDensityTokens();
+  const { scheme } = useColors();
   const { setStatus } = useTodoActions();
   const summary = useTodoSummary(todo, date, listId);
   const progressText = formatChildProgress(summary.childProgress);
@@ -145,7 +146,13 @@ export function TodoRow({
       >
         <TodoTitles title={todo.title} summary={summary} />
         {summary.streak > 0 && <StreakBadge streak={summary.streak} />}
-        {todo.priority > 0 && <Icon name="flag" size="sm" tone={FLAG_TONES[todo.priority]} />}
+        {todo.priority !== 0 && (
+          <Icon
+            name={todo.priority === 1 ? 'flag-outline' : 'flag'}
+            size="sm"
+            color={PRIORITY_COLORS[scheme][todo.priority]}
+          />
+        )}
         {!isExpandable && progressText !== undefined && (
           <AppText variant="label" tone="mutedText" isTabular isScaleCapped>
             {progressText}

@@ -1,3 +1,4 @@
+import { foldText, matchesAllTerms, parseSearchTerms } from '../search/textMatch';
 import type { Todo } from './todo';
 import { isFinished } from './todoStatus';
 import { findParentViolation, getTree } from './tree';
@@ -15,11 +16,11 @@ export function listParentCandidates(
   { todoId, parentId, query }: CandidateOptions,
 ): Todo[] {
   const tree = getTree(todos);
-  const searchText = query.trim().toLowerCase();
+  const terms = parseSearchTerms(query);
   return todos
     .filter(
       (todo) =>
-        todo.title.toLowerCase().includes(searchText) && findParentViolation(tree, todoId, todo.id) === null,
+        matchesAllTerms(foldText(todo.title), terms) && findParentViolation(tree, todoId, todo.id) === null,
     )
     .sort(
       (left, right) =>

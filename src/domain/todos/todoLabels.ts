@@ -59,7 +59,7 @@ export function formatRecurrence(
     case 'weekends':
       return 'Weekends';
     case 'weekly':
-      return `Every ${getWeekdayName(getWeekday(startDate))}`;
+      return `Weekly on ${getWeekdayName(getWeekday(startDate))}`;
     case 'chosenWeekdays':
       return listWeekdays(firstWeekday)
         .filter((weekday) => weekdays.includes(weekday))

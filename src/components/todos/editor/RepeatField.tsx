@@ -14,17 +14,6 @@ import { useSetting } from '@/state/settings';
 
 import type { TodoFieldProps } from './todoControl';
 
-const TYPE_NAMES: Record<RecurrenceType, string> = {
-  daily: 'Every day',
-  weekdays: 'Weekdays',
-  weekends: 'Weekends',
-  weekly: 'Weekly',
-  chosenWeekdays: 'Chosen days',
-  monthly: 'Monthly',
-  monthEnd: 'Last day of the month',
-  yearly: 'Yearly',
-};
-
 export function RepeatField({ control, todo }: TodoFieldProps & { todo: Todo | undefined }): ReactNode {
   const today = useToday();
   const firstWeekday = useSetting('firstWeekday');
@@ -38,14 +27,8 @@ export function RepeatField({ control, todo }: TodoFieldProps & { todo: Todo | u
 
   const noneTitle = todo?.isStopped ? 'Stopped' : 'Never';
   const describeType = (type: RecurrenceType): string =>
-    type === 'chosenWeekdays'
-      ? TYPE_NAMES[type]
-      : formatRecurrence({ type, weekdays, startDate }, firstWeekday);
-  const options = RECURRENCE_TYPES.map((type) => ({
-    value: type,
-    title: TYPE_NAMES[type],
-    subtitle: describeType(type) === TYPE_NAMES[type] ? undefined : describeType(type),
-  }));
+    type === 'chosenWeekdays' ? 'Chosen days' : formatRecurrence({ type, weekdays, startDate }, firstWeekday);
+  const options = RECURRENCE_TYPES.map((type) => ({ value: type, title: describeType(type) }));
 
   function chooseType(type: TodoFormValues['recurrenceType']): void {
     if (type === 'chosenWeekdays' && weekdays.length === 0) setWeekdays([getWeekday(startDate)]);

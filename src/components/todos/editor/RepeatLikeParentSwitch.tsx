@@ -43,7 +43,7 @@ export function RepeatLikeParentSwitch({ control }: TodoFieldProps): ReactNode {
       <Separator />
       <SwitchItem
         title="Repeat like the parent"
-        subtitle={recurrence === null ? 'Without a repeat, it stays checked once done' : parentLabel}
+        subtitle={recurrence === null ? 'Otherwise it stays checked' : parentLabel}
         isOn={isOn}
         onChange={changeRecurrence}
       />

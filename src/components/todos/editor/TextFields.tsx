@@ -4,6 +4,7 @@ import { useController } from 'react-hook-form';
 import { Separator, Surface } from '@/components/ui/Surface';
 import { TextField } from '@/components/ui/TextField';
 
+import { NotesField } from './NotesField';
 import { RepeatLikeParentSwitch } from './RepeatLikeParentSwitch';
 import type { TodoFieldProps } from './todoControl';
 
@@ -17,10 +18,6 @@ export function TextFields({ control, isNew, onSubmit }: TextFieldsProps): React
     field: { ref: titleRef, value: title, onChange: setTitle },
     fieldState: { error: titleError },
   } = useController({ control, name: 'title' });
-  const {
-    field: { ref: notesRef, value: notes, onChange: setNotes },
-    fieldState: { error: notesError },
-  } = useController({ control, name: 'notes' });
 
   return (
     <Surface>
@@ -40,15 +37,7 @@ export function TextFields({ control, isNew, onSubmit }: TextFieldsProps): React
       />
       <RepeatLikeParentSwitch control={control} />
       <Separator />
-      <TextField
-        ref={notesRef}
-        label="Notes"
-        placeholder="Add notes or links"
-        value={notes}
-        error={notesError?.message}
-        multiline
-        onChangeText={setNotes}
-      />
+      <NotesField control={control} />
     </Surface>
   );
 }

@@ -54,7 +54,6 @@ export function DragHandle({ todoId, controls }: { todoId: string; controls: Reo
 const styles = StyleSheet.create({
   icon: {
     flexGrow: 1,
-    maxWidth: MIN_TARGET_SIZE,
     width: MIN_TARGET_SIZE,
     alignItems: 'center',
     justifyContent: 'center',

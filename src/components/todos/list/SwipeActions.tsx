@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -10,6 +10,7 @@ import { spacing } from '@/constants/tokens';
 import type { SkipAction } from '../useSkipAction';
 
 interface SwipeActionsProps {
+  translationX: SharedValue<number>;
   isRevealed: boolean;
   skipAction: SkipAction | null;
   onSkip: () => void;
@@ -18,10 +19,18 @@ interface SwipeActionsProps {
 
 const ACTION_WIDTH = 80;
 
-export function SwipeActions({ isRevealed, skipAction, onSkip, onDelete }: SwipeActionsProps): ReactNode {
+export function SwipeActions({
+  translationX,
+  isRevealed,
+  skipAction,
+  onSkip,
+  onDelete,
+}: SwipeActionsProps): ReactNode {
   const styles = useStyles();
+  // Otherwise the colors show along the edges of a closed row that sits between two pixels.
+  const visibilityStyle = useAnimatedStyle(() => ({ opacity: translationX.get() < 0 ? 1 : 0 }));
   return (
-    <View aria-hidden={!isRevealed} style={styles.actions}>
+    <Animated.View aria-hidden={!isRevealed} style={[styles.actions, visibilityStyle]}>
       {skipAction && (
         <PressTarget
           label={skipAction.label}
@@ -41,7 +50,7 @@ export function SwipeActions({ isRevealed, skipAction, onSkip, onDelete }: Swipe
           Delete
         </AppText>
       </PressTarget>
-    </View>
+    </Animated.View>
   );
 }
 

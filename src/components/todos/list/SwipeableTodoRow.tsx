@@ -38,6 +38,7 @@ export const SwipeableTodoRow = memo(function SwipeableTodoRow({
   const { todo, date } = rowProps;
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const wasSwipedRef = useRef(false);
   const { deleteTodo } = useTodoActions();
   const skipAction = useSkipAction(todo, date);
 
@@ -45,8 +46,8 @@ export const SwipeableTodoRow = memo(function SwipeableTodoRow({
   useEffect(() => swipeableRef.current?.reset(), [todo.id]);
 
   useEffect(() => {
-    const swipeable = swipeableRef.current;
-    return isSwiped ? () => swipeable?.close() : undefined;
+    if (wasSwipedRef.current && !isSwiped) swipeableRef.current?.close();
+    wasSwipedRef.current = isSwiped;
   }, [isSwiped]);
 
   function runSwipeAction(action: (() => void) | undefined): void {
@@ -69,8 +70,9 @@ export const SwipeableTodoRow = memo(function SwipeableTodoRow({
         childrenContainerStyle={styles.row}
         onSwipeableWillOpen={() => onSwipeChange(todo.id, true)}
         onSwipeableWillClose={() => onSwipeChange(todo.id, false)}
-        renderRightActions={() => (
+        renderRightActions={(_progress, translationX) => (
           <SwipeActions
+            translationX={translationX}
             isRevealed={isSwiped}
             skipAction={skipAction}
             onSkip={() => runSwipeAction(skipAction?.onPress)}

@@ -82,7 +82,7 @@ export function TodoListView({ listId, date, emptyView }: TodoListViewProps): Re
         isFirst={item.isFirst}
         isLast={item.isLast}
         isExpanded={expandedIds.has(item.todo.id)}
-        isSwiped={item.todo.id === swipedTodoId}
+        isSwiped={item.todo.id === swipedTodoId && session === null}
         reorderControls={item.section === 'due' ? controls : null}
         onLongPress={showActions}
         onSwipeChange={changeSwipe}
