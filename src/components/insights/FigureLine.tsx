@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { spacing } from '@/constants/tokens';
+
+/** A title with figures at its end. Figures that do not fit move below it, so that an amount is never cut. */
+export function FigureLine({ title, children }: { title: string; children: ReactNode }): ReactNode {
+  return (
+    <View style={styles.line}>
+      <AppText numberOfLines={2} style={styles.title}>
+        {title}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.md },
+  title: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,63 @@
+import { foldText } from './textMatch';
+
+export interface TextSegment {
+  text: string;
+  isMatch: boolean;
+}
+
+/** A code point with the accents that follow it. */
+const CHARACTER_PATTERN = /[^][\u0300-\u036f]*/gu;
+const EXCERPT_WORD_COUNT = 16;
+const EXCERPT_LEADING_WORD_COUNT = 2;
+const EXCERPT_LEADING_CHARACTER_COUNT = 20;
+
+/** Returns for each of `characters` whether it lies in an occurrence of one of the folded `terms`. */
+function markMatches(characters: readonly string[], terms: readonly string[]): boolean[] {
+  const foldedCharacters = characters.map(foldText);
+  const foldedText = foldedCharacters.join('');
+  // Folding changes lengths (ß becomes ss), so each folded code unit records the character that it came from.
+  const sourceIndexes = foldedCharacters.flatMap((folded, index) => Array<number>(folded.length).fill(index));
+  const marks = characters.map(() => false);
+  for (const term of terms) {
+    for (let offset = foldedText.indexOf(term); offset >= 0; offset = foldedText.indexOf(term, offset + 1)) {
+      for (const index of sourceIndexes.slice(offset, offset + term.length)) marks[index] = true;
+    }
+  }
+  return marks;
+}
+
+/** Splits `text` into alternating matching and other segments, which join to `text` again. */
+export function splitByMatches(text: string, terms: readonly string[]): TextSegment[] {
+  const characters = text.match(CHARACTER_PATTERN) ?? [];
+  const marks = markMatches(characters, terms);
+  const segments: TextSegment[] = [];
+  characters.forEach((character, index) => {
+    const isMatch = marks[index] === true;
+    const lastSegment = segments.at(-1);
+    if (lastSegment?.isMatch === isMatch) lastSegment.text += character;
+    else segments.push({ text: character, isMatch });
+  });
+  return segments;
+}
+
+/** Shortens the text before the first match, which is long in a script without spaces. */
+function trimLeadingText(text: string, terms: readonly string[]): string {
+  const [firstSegment] = splitByMatches(text, terms);
+  if (!firstSegment || firstSegment.isMatch || firstSegment.text === text) return text;
+  const leadingText = Array.from(firstSegment.text).slice(-EXCERPT_LEADING_CHARACTER_COUNT).join('');
+  return leadingText + text.slice(firstSegment.text.length);
+}
+
+/** Returns one line of `details` around a term that `title` lacks, or null when the title explains the match. */
+export function findExcerpt(title: string, details: string, terms: readonly string[]): string | null {
+  const foldedTitle = foldText(title);
+  const missingTerms = terms.filter((term) => !foldedTitle.includes(term));
+  if (missingTerms.length === 0) return null;
+
+  const words = details.trim().split(/\s+/);
+  const matchIndex = words.findIndex((word) => missingTerms.some((term) => foldText(word).includes(term)));
+  const firstIndex = Math.max(0, matchIndex - EXCERPT_LEADING_WORD_COUNT);
+  const line = words.slice(firstIndex, firstIndex + EXCERPT_WORD_COUNT).join(' ');
+  const excerpt = trimLeadingText(line, missingTerms);
+  return firstIndex > 0 || excerpt !== line ? `…${excerpt}` : excerpt;
+}
