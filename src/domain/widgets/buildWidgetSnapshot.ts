@@ -6,7 +6,6 @@ import { findViewTheme, type GoalThemeTexts } from '../goalTheme';
 import {
   createDateRange,
   getMonthRange,
-  getWeekRange,
   listDates,
   toInstantMs,
   toLocalDate,
@@ -15,8 +14,8 @@ import {
   type LocalDate,
 } from '../localDate';
 import type { CalendarView } from '../settings';
-import { DAYS_PER_WEEK, MINUTES_PER_DAY } from '../time';
-import { buildWidgetGrid, getGridRange, type GridOptions } from './widgetGrid';
+import { MINUTES_PER_DAY } from '../time';
+import { buildWidgetGrid, getGridRange, getTwoWeekRange, type GridOptions } from './widgetGrid';
 import { buildWidgetList, listPendingSpans, UPCOMING_EVENT_COUNT } from './widgetList';
 import {
   packFrames,
@@ -62,10 +61,6 @@ const MESSAGES = {
 /** Returns the dates for which a snapshot taken at `nowMs` has frames. */
 export function getSnapshotDates(nowMs: number): DateRange {
   return createDateRange(toLocalDate(nowMs), SNAPSHOT_DAY_COUNT);
-}
-
-function getTwoWeekRange(date: LocalDate, firstWeekday: FirstWeekday): DateRange {
-  return createDateRange(getWeekRange(date, firstWeekday).firstDate, 2 * DAYS_PER_WEEK);
 }
 
 /** Returns the dates that the grids of a snapshot taken at `nowMs` draw. */

@@ -1,9 +1,9 @@
-import { layoutEventBars, type EventBar } from '../allDayLayout';
 import { buildDateLink } from '../appLink';
-import { filterEventsByRange, getEventDateRange } from '../calendarEvent';
+import { filterEventsByRange } from '../calendarEvent';
 import { getShortWeekdayName } from '../dateFormat';
 import type { Formatters } from '../formatters';
 import {
+  createDateRange,
   getDateParts,
   getWeekRange,
   isDateInRange,
@@ -11,11 +11,13 @@ import {
   listWeekdays,
   type DateRange,
   type FirstWeekday,
+  type LocalDate,
 } from '../localDate';
+import { layoutMonthWeek, type MonthWeekLayout } from '../monthWeekLayout';
 import { formatCount } from '../text';
 import { DAYS_PER_WEEK } from '../time';
-import { compareEvents, type VisibleEvent } from '../visibleEvent';
-import type { WidgetGrid, WidgetSegment, WidgetWeek } from './widgetSnapshot';
+import type { VisibleEvent } from '../visibleEvent';
+import type { WidgetEventSegment, WidgetGrid, WidgetSegment, WidgetWeek } from './widgetSnapshot';
 import { toWidgetText } from './widgetText';
 
 export interface GridOptions {
@@ -29,6 +31,10 @@ const LINES_PER_WEEK = 2;
 /** More than a day's width can show, so that the platform decides where a title ends. */
 const MAX_TITLE_LENGTH_PER_DAY = 14;
 
+export function getTwoWeekRange(date: LocalDate, firstWeekday: FirstWeekday): DateRange {
+  return createDateRange(getWeekRange(date, firstWeekday).firstDate, 2 * DAYS_PER_WEEK);
+}
+
 /** Widens `range` to whole weeks. */
 export function getGridRange(range: DateRange, firstWeekday: FirstWeekday): DateRange {
   return {
@@ -37,48 +43,46 @@ export function getGridRange(range: DateRange, firstWeekday: FirstWeekday): Date
   };
 }
 
-function toSegment({ event, firstDayIndex, lastDayIndex }: EventBar<VisibleEvent>): WidgetSegment {
-  const { firstDate, lastDate } = getEventDateRange(event);
-  const dayCount = lastDayIndex - firstDayIndex + 1;
-  return {
-    kind: event.isAllDay || firstDate !== lastDate ? 'bar' : 'stripe',
-    dayCount,
-    title: toWidgetText(event.displayTitle, dayCount * MAX_TITLE_LENGTH_PER_DAY),
-    color: event.color,
-  };
+function createSegment(
+  kind: WidgetEventSegment['kind'],
+  event: VisibleEvent,
+  dayCount: number,
+): WidgetSegment {
+  const title = toWidgetText(event.displayTitle, dayCount * MAX_TITLE_LENGTH_PER_DAY);
+  return { kind, dayCount, title, color: event.color };
 }
 
-/** `bars` are those of one row, from left to right. */
-function buildLine(bars: readonly EventBar<VisibleEvent>[]): WidgetSegment[] {
+function findSegment({ bars, days }: MonthWeekLayout, rowIndex: number, dayIndex: number): WidgetSegment {
+  const bar = bars.find((item) => item.rowIndex === rowIndex && item.firstDayIndex === dayIndex);
+  if (bar) return createSegment('bar', bar.event, bar.lastDayIndex - dayIndex + 1);
+  const title = days[dayIndex]?.titles.find((item) => item.rowIndex === rowIndex);
+  return title ? createSegment('stripe', title.event, 1) : { kind: 'gap', dayCount: 1 };
+}
+
+function buildLine(layout: MonthWeekLayout, rowIndex: number): WidgetSegment[] {
   const segments: WidgetSegment[] = [];
   let dayIndex = 0;
-  for (const bar of bars) {
-    if (bar.firstDayIndex > dayIndex) segments.push({ kind: 'gap', dayCount: bar.firstDayIndex - dayIndex });
-    segments.push(toSegment(bar));
-    dayIndex = bar.lastDayIndex + 1;
+  while (dayIndex < DAYS_PER_WEEK) {
+    const segment = findSegment(layout, rowIndex, dayIndex);
+    segments.push(segment);
+    dayIndex += segment.dayCount;
   }
-  if (dayIndex < DAYS_PER_WEEK) segments.push({ kind: 'gap', dayCount: DAYS_PER_WEEK - dayIndex });
   return segments;
 }
 
-function buildWeek(weekRange: DateRange, period: DateRange, { events, formatters }: GridOptions): WidgetWeek {
-  const bars = layoutEventBars(filterEventsByRange(events, weekRange).sort(compareEvents), weekRange);
-  const days = listDates(weekRange).map((date, dayIndex) => {
-    const dayBars = bars.filter((bar) => bar.firstDayIndex <= dayIndex && dayIndex <= bar.lastDayIndex);
-    const overflowCount = dayBars.filter((bar) => bar.rowIndex >= LINES_PER_WEEK).length;
-    return {
+function buildWeek(weekRange: DateRange, period: DateRange, options: GridOptions): WidgetWeek {
+  const layout = layoutMonthWeek(filterEventsByRange(options.events, weekRange), weekRange, LINES_PER_WEEK);
+  return {
+    days: layout.days.map(({ date, events, hiddenCount }) => ({
       date,
       url: buildDateLink(date),
       label: String(getDateParts(date).day),
-      overflowLabel: overflowCount > 0 ? `+${overflowCount}` : '',
-      accessibilityLabel: `${formatters.formatLongWeekdayDate(date)}, ${formatCount(dayBars.length, 'event')}`,
+      overflowLabel: hiddenCount > 0 ? `+${hiddenCount}` : '',
+      accessibilityLabel: `${options.formatters.formatLongWeekdayDate(date)}, ${formatCount(events.length, 'event')}`,
       isMuted: !isDateInRange(date, period),
-    };
-  });
-  const lines = Array.from({ length: LINES_PER_WEEK }, (_, lineIndex) =>
-    buildLine(bars.filter((bar) => bar.rowIndex === lineIndex)),
-  );
-  return { days, lines };
+    })),
+    lines: Array.from({ length: LINES_PER_WEEK }, (_, rowIndex) => buildLine(layout, rowIndex)),
+  };
 }
 
 /** Builds the weeks that touch `period`, with the days outside it muted. */
