@@ -46,7 +46,7 @@ export const textVariants = {
 
 export type TextVariant = keyof typeof textVariants;
 
-interface DensityTokens {
+export interface DensityTokens {
   rowMinHeight: number;
   rowPadding: number;
   rowText: TextVariant;

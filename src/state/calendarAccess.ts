@@ -55,3 +55,11 @@ export async function requestCalendarAccess(context: AppContextValue): Promise<P
   await refreshCalendarData(context);
   return permission;
 }
+
+/** Reads again what is on screen and past its stale time, since a sync can change it while the app is open. */
+export function refreshStaleCalendarData({ queryClient }: AppContextValue): void {
+  void queryClient.refetchQueries(
+    { queryKey: [CALENDAR_QUERY_ROOT], type: 'active', stale: true },
+    { cancelRefetch: false },
+  );
+}

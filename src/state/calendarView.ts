@@ -1,10 +1,10 @@
 import { useStore } from 'zustand';
 
-import { addPages, type PageOptions } from '@/domain/calendarPage';
+import { addPages, getCalendarPage, type CalendarPage, type PageOptions } from '@/domain/calendarPage';
 import type { LocalDate } from '@/domain/localDate';
 import type { CalendarView } from '@/domain/settings';
 
-import { defineStore, useAppContext } from './appContext';
+import { defineStore, useAppContext, type AppContextValue } from './appContext';
 import { getClockStore } from './clock';
 import { getSettingsStore, useSetting } from './settings';
 
@@ -26,6 +26,11 @@ interface CalendarViewState {
   /** Increases whenever the timeline is asked to scroll to the current time. */
   todayRequestCount: number;
   actions: CalendarViewActions;
+}
+
+function getPageOptions(context: AppContextValue): PageOptions {
+  const { lastView, firstWeekday, monthWeeks } = getSettingsStore(context).getState().settings;
+  return { view: lastView, firstWeekday, monthWeeks };
 }
 
 export const getCalendarViewStore = defineStore<CalendarViewState>((context, set, get) => {
@@ -54,8 +59,7 @@ export const getCalendarViewStore = defineStore<CalendarViewState>((context, set
       },
       selectDate: (date) => set({ selectedDate: date }),
       turnPage: (pageCount) => {
-        const { lastView, firstWeekday, monthWeeks } = settingsStore.getState().settings;
-        const options = { view: lastView, firstWeekday, monthWeeks };
+        const options = getPageOptions(context);
         const anchorDate = addPages(get().anchorDate, pageCount, options);
         const selectedDate = addPages(get().selectedDate, pageCount, options);
         set({ anchorDate, selectedDate });
@@ -82,4 +86,13 @@ export function usePageOptions(): PageOptions {
   const firstWeekday = useSetting('firstWeekday');
   const monthWeeks = useSetting('monthWeeks');
   return { view, firstWeekday, monthWeeks };
+}
+
+/** Returns the current page at the time of the call, which can be ahead of the last render. */
+export function getCurrentPage(context: AppContextValue): CalendarPage {
+  return getCalendarPage(getCalendarViewStore(context).getState().anchorDate, getPageOptions(context));
+}
+
+export function useCurrentPage(): CalendarPage {
+  return getCalendarPage(useAnchorDate(), usePageOptions());
 }

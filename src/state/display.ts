@@ -1,10 +1,9 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 
-import { densityTokens } from '@/constants/tokens';
+import { densityTokens, type DensityTokens } from '@/constants/tokens';
 import { getDisplayedRate, type HourlyRate } from '@/domain/cost';
 import { createFormatters, type Formatters } from '@/domain/formatters';
-import type { Density } from '@/domain/settings';
 
 import { useAppContext } from './appContext';
 import { useLocale } from './clock';
@@ -26,6 +25,6 @@ export function useDisplayedRate(): HourlyRate | null {
   return useStore(getSettingsStore(useAppContext()), selectRate);
 }
 
-export function useDensityTokens(): (typeof densityTokens)[Density] {
+export function useDensityTokens(): DensityTokens {
   return densityTokens[useSetting('density')];
 }

@@ -19,7 +19,7 @@ interface BannerProps {
 }
 
 /** The action moves to its own line when the text would be narrower than this. */
-const MIN_TEXT_WIDTH = 150;
+const MIN_TEXT_WIDTH = 148;
 
 export function Banner({ icon, title, message, action, isInformational }: BannerProps): ReactNode {
   return (

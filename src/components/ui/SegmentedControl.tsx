@@ -66,7 +66,9 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.inset,
   },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingHorizontal: spacing.xs,
     minHeight: SEGMENT_HEIGHT,
     borderRadius: radii.md - spacing.xxs,
     alignItems: 'center',

@@ -2,7 +2,8 @@
 import { MINUTES_PER_DAY } from '../time';
 
 export const SNAP_INTERVAL_MINUTES = 15;
-export const DRAFT_MINUTES = 60;
+const DRAFT_MINUTES = 60;
+const TAP_INTERVAL_MINUTES = 30;
 
 /** Wall-clock minutes from the midnight of one day of the page; below 0 or above 1440 across midnight. */
 export interface Span {
@@ -41,11 +42,20 @@ function shiftMinute(minute: number, minuteOffset: number): number {
   return Math.abs(minuteOffset) < SNAP_INTERVAL_MINUTES / 2 ? minute : snapMinute(minute + minuteOffset);
 }
 
-/** Returns the one-hour draft that a tap or a hold at `point` places. */
+/** Returns the one-hour draft that a hold at `point` places. */
 export function createDraftSpan({ dayIndex, minute }: TimelinePoint): Span {
   'worklet';
   const startMinute = clampMinute(snapMinute(minute), 0, MINUTES_PER_DAY - SNAP_INTERVAL_MINUTES);
   return { dayIndex, startMinute, endMinute: Math.min(startMinute + DRAFT_MINUTES, MINUTES_PER_DAY) };
+}
+
+/** Returns the one-hour draft that a tap at `point` places. It starts on the half hour before the tap. */
+export function createTapSpan({ dayIndex, minute }: TimelinePoint): Span {
+  'worklet';
+  return createDraftSpan({
+    dayIndex,
+    minute: Math.floor(minute / TAP_INTERVAL_MINUTES) * TAP_INTERVAL_MINUTES,
+  });
 }
 
 function drawSpan(draft: Span, minute: number): Span {
@@ -95,10 +105,10 @@ export function getDraggedSpan({ mode, span, minute }: DragOrigin, point: Timeli
   }
 }
 
-export function isSameSpan(left: Span | null, right: Span): boolean {
+export function isSameSpan(left: Span, right: Span): boolean {
   'worklet';
   return (
-    left?.dayIndex === right.dayIndex &&
+    left.dayIndex === right.dayIndex &&
     left.startMinute === right.startMinute &&
     left.endMinute === right.endMinute
   );

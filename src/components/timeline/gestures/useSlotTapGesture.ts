@@ -1,0 +1,38 @@
+import { useTapGesture, type TapGesture } from 'react-native-gesture-handler';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { MINUTES_PER_DAY } from '@/domain/time';
+import { createTapSpan } from '@/domain/timeline/dragSpan';
+
+import { toViewportPoint } from '../geometry';
+import { useTimelineContext } from '../timelineContext';
+import { findHitArea } from './hitAreas';
+import type { ViewportGestureOptions } from './useHoldGesture';
+
+const MAX_TAP_DISTANCE = 10;
+
+/** Places a draft in an empty slot, opens the selection, or dismisses it. A block handles its own press. */
+export function useSlotTapGesture({ session, hitAreas, selection }: ViewportGestureOptions): TapGesture {
+  const { isVertical, axisSize } = useTimelineContext().geometry;
+  const { span, toTimelinePoint } = session;
+  const { tap } = selection;
+
+  return useTapGesture({
+    testID: 'timeline-tap',
+    maxDistance: MAX_TAP_DISTANCE,
+    cancelsJSResponder: false,
+    cancelsTouchesInView: false,
+    onActivate: (event) => {
+      'worklet';
+      const point = toViewportPoint(event.x, event.y, isVertical);
+      const timelinePoint = toTimelinePoint(point);
+      const pageCross = point.cross - axisSize;
+      const isOnGrid = pageCross >= 0 && timelinePoint.minute < MINUTES_PER_DAY;
+      const isEmptySlot = isOnGrid && !findHitArea(hitAreas.get(), timelinePoint.minute, pageCross);
+      const draftSpan = isEmptySlot ? createTapSpan(timelinePoint) : null;
+      // After a tap, the only preview that can remain is the draft that it places.
+      if (draftSpan) span.set(draftSpan);
+      scheduleOnRN(tap, timelinePoint, draftSpan);
+    },
+  });
+}
