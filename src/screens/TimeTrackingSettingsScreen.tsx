@@ -1,8 +1,100 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { LinkTemplateForm } from '@/components/events/tracking/LinkTemplateForm';
+import { useOpenCompanionStore } from '@/components/events/tracking/useCompanionHandOff';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { ListItem } from '@/components/ui/ListItem';
 import { BackHeader } from '@/components/ui/ScreenHeader';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { ListGroup } from '@/components/ui/Surface';
+import { spacing } from '@/constants/tokens';
+import { DEFAULT_COMPANION } from '@/domain/companionLink';
+import { joinWithAnd } from '@/domain/listFormat';
+import { getCalendarRole } from '@/domain/visibleEvent';
+import type { RootScreenProps } from '@/navigation/routes';
+import { useCalendarAccess } from '@/state/calendarAccess';
+import { useSetting, useUpdateSettings } from '@/state/settings';
 
-export function TimeTrackingSettingsScreen(): ReactNode {
-  return <ScreenLayout header={<BackHeader title="TimeTrackingSettings" />}>{null}</ScreenLayout>;
+function Explanation({ children }: { children: string }): ReactNode {
+  return (
+    <AppText variant="label" weight="regular" tone="mutedText" style={styles.explanation}>
+      {children}
+    </AppText>
+  );
 }
+
+export function TimeTrackingSettingsScreen({
+  navigation,
+}: RootScreenProps<'TimeTrackingSettings'>): ReactNode {
+  const template = useSetting('companionLinkTemplate');
+  const calendarRoles = useSetting('calendarRoles');
+  const updateSettings = useUpdateSettings();
+  const { calendars } = useCalendarAccess();
+  const openCompanionStore = useOpenCompanionStore();
+  const [isCustom, setIsCustom] = useState(template !== null);
+  const trackedTitles = calendars
+    .filter(({ id }) => getCalendarRole(calendarRoles, id) === 'tracked')
+    .map(({ title }) => title);
+
+  function selectDefaultCompanion(): void {
+    if (updateSettings({ companionLinkTemplate: null })) setIsCustom(false);
+  }
+
+  return (
+    <ScreenLayout header={<BackHeader title="Time tracking" />}>
+      <SectionTitle title="Companion app" />
+      <ListGroup role="radiogroup">
+        <ListItem
+          title={DEFAULT_COMPANION.name}
+          subtitle="Needs no set-up"
+          icon="timer-outline"
+          role="radio"
+          isChecked={!isCustom}
+          onPress={selectDefaultCompanion}
+        />
+        <ListItem
+          title="Another app"
+          subtitle="Any tracker that opens from a link"
+          icon="link-outline"
+          role="radio"
+          isChecked={isCustom}
+          onPress={() => setIsCustom(true)}
+        />
+      </ListGroup>
+      <LinkTemplateForm isVisible={isCustom} />
+      <Explanation>
+        When you track an event, its times and notes go to that app, which may store them online. Hourworth
+        only opens the link.
+      </Explanation>
+      {!isCustom && (
+        <ListGroup>
+          <ListItem
+            title={`Get ${DEFAULT_COMPANION.name}`}
+            icon="download-outline"
+            trailing={<Icon name="open-outline" size="sm" tone="mutedText" />}
+            onPress={openCompanionStore}
+          />
+        </ListGroup>
+      )}
+      <SectionTitle title="Tracked records" />
+      <ListGroup>
+        <ListItem
+          title="Tracked calendars"
+          subtitle={joinWithAnd(trackedTitles) || 'None yet'}
+          icon="calendar-clear-outline"
+          onPress={() => navigation.navigate('CalendarSettings')}
+        />
+      </ListGroup>
+      <Explanation>
+        Events in a tracked calendar appear beside your plan. To see a tracker’s entries, turn on its calendar
+        sync or subscribe to its calendar feed, then mark that calendar as tracked time. Or choose “Record
+        here” on any event.
+      </Explanation>
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({ explanation: { paddingHorizontal: spacing.xs } });

@@ -1,0 +1,125 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionButton } from '@/components/ui/ActionButton';
+import { LinkedText } from '@/components/ui/LinkedText';
+import { ListItem } from '@/components/ui/ListItem';
+import { BackHeader, HeaderTextButton } from '@/components/ui/ScreenHeader';
+import { ScreenLayout } from '@/components/ui/ScreenLayout';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { Surface } from '@/components/ui/Surface';
+import { spacing } from '@/constants/tokens';
+import {
+  getEventTiming,
+  getOccurrenceReference,
+  type CalendarEvent,
+  type DeviceCalendar,
+} from '@/domain/calendarEvent';
+import { getOverlayColor, toVisibleEvent } from '@/domain/visibleEvent';
+import type { EventDetails } from '@/services/calendarStore';
+import { useEventColors } from '@/state/overlays';
+import { useSetting } from '@/state/settings';
+
+import { useCompanionHandOff } from '../tracking/useCompanionHandOff';
+import { useRecordHere } from '../tracking/useRecordHere';
+import { EventFacts } from './EventFacts';
+import { EventHeading } from './EventHeading';
+import { EventTotals } from './EventTotals';
+import { useEventDeletion } from './useEventDeletion';
+
+export interface ShownEvent {
+  event: CalendarEvent;
+  calendar: DeviceCalendar;
+  /** Undefined while it loads. */
+  details: EventDetails | undefined;
+}
+
+export function EventDetailView({
+  event,
+  calendar,
+  details,
+  onDeleted,
+}: ShownEvent & { onDeleted: () => void }): ReactNode {
+  const navigation = useNavigation();
+  const calendarRoles = useSetting('calendarRoles');
+  const eventColors = useEventColors();
+  const visibleEvent = toVisibleEvent(event, calendar, { calendarRoles, eventColors });
+  const recordHere = useRecordHere(event);
+  const { trackEvent, installSheet } = useCompanionHandOff(event, recordHere);
+  const { askToDelete, deleteSheet } = useEventDeletion(visibleEvent, onDeleted);
+
+  function editEvent(): void {
+    navigation.navigate('EventEditor', { reference: getOccurrenceReference(event) });
+  }
+
+  function duplicateEvent(): void {
+    navigation.navigate('EventEditor', {
+      draft: {
+        title: event.title,
+        timing: getEventTiming(event),
+        calendarId: calendar.isWritable ? calendar.id : undefined,
+        location: event.location,
+        notes: event.notes,
+        color: getOverlayColor(event, eventColors),
+        reminderMinutes: details?.reminderMinutes,
+      },
+    });
+  }
+
+  return (
+    <ScreenLayout
+      header={
+        <BackHeader
+          title=""
+          trailing={calendar.isWritable && <HeaderTextButton label="Edit" onPress={editEvent} />}
+        />
+      }
+      footer={
+        <>
+          <ActionButton label="Track in companion app" icon="timer-outline" onPress={trackEvent} />
+          <View style={styles.buttonRow}>
+            <ActionButton
+              label="Duplicate"
+              icon="copy-outline"
+              variant="secondary"
+              onPress={duplicateEvent}
+              style={styles.button}
+            />
+            {calendar.isWritable && (
+              <ActionButton
+                label="Delete"
+                icon="trash-outline"
+                variant="danger"
+                onPress={askToDelete}
+                style={styles.button}
+              />
+            )}
+          </View>
+        </>
+      }
+    >
+      <EventHeading event={visibleEvent} calendar={calendar} />
+      <EventTotals event={visibleEvent} />
+      <EventFacts event={event} details={details} />
+      <Surface>
+        <ListItem title="Record here" icon="stopwatch-outline" onPress={recordHere} />
+      </Surface>
+      {event.notes.trim() !== '' && (
+        <>
+          <SectionTitle title="Notes" />
+          <Surface isPadded>
+            <LinkedText text={event.notes.trim()} />
+          </Surface>
+        </>
+      )}
+      {installSheet}
+      {deleteSheet}
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttonRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1 },
+});

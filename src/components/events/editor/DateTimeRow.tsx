@@ -1,0 +1,68 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { ChoiceChip } from '@/components/ui/ChoiceChip';
+import { DateSheet, TimeSheet } from '@/components/ui/DateTimeSheet';
+import { spacing } from '@/constants/tokens';
+import type { LocalDate } from '@/domain/localDate';
+import { useDensityTokens, useFormatters } from '@/state/display';
+
+interface DateTimeRowProps {
+  title: string;
+  /** The first word of the pickers' names: `Start` gives `Start date` and `Start time`. */
+  name: string;
+  date: LocalDate;
+  onDateChange: (date: LocalDate) => void;
+  time?: { minuteOfDay: number; onChange: (minuteOfDay: number) => void };
+}
+
+export function DateTimeRow({ title, name, date, onDateChange, time }: DateTimeRowProps): ReactNode {
+  const { formatDate, formatTime } = useFormatters();
+  const { rowMinHeight, rowPadding, rowText } = useDensityTokens();
+  const [openPicker, setOpenPicker] = useState<'date' | 'time' | null>(null);
+  const closePicker = (): void => setOpenPicker(null);
+  return (
+    <View style={[styles.row, { minHeight: rowMinHeight, paddingVertical: rowPadding }]}>
+      <AppText variant={rowText} weight="regular">
+        {title}
+      </AppText>
+      <View style={styles.chips}>
+        <ChoiceChip
+          text={formatDate(date)}
+          label={`${name} date, ${formatDate(date)}`}
+          onPress={() => setOpenPicker('date')}
+        />
+        {time && (
+          <ChoiceChip
+            text={formatTime(time.minuteOfDay)}
+            label={`${name} time, ${formatTime(time.minuteOfDay)}`}
+            onPress={() => setOpenPicker('time')}
+          />
+        )}
+      </View>
+      {openPicker === 'date' && (
+        <DateSheet title={`${name} date`} value={date} onChange={onDateChange} onClose={closePicker} />
+      )}
+      {openPicker === 'time' && time && (
+        <TimeSheet
+          title={`${name} time`}
+          value={time.minuteOfDay}
+          onChange={time.onChange}
+          onClose={closePicker}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.lg },
+  chips: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: spacing.xs + spacing.xxs,
+  },
+});

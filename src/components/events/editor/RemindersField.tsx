@@ -1,0 +1,54 @@
+import { useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+
+import { ListItem } from '@/components/ui/ListItem';
+import { describeReminders } from '@/domain/reminders';
+import { formatCount } from '@/domain/text';
+import { useNotificationPermission } from '@/state/notificationPermission';
+
+import { RemindersSheet } from './RemindersSheet';
+import type { EventFormControl } from './useEventForm';
+
+const MAX_DESCRIBED_COUNT = 2;
+
+export function RemindersField({
+  control,
+  otherAlarmCount,
+}: {
+  control: EventFormControl;
+  otherAlarmCount: number;
+}): ReactNode {
+  const { field } = useController({ control, name: 'reminderMinutes' });
+  const { requestOnce } = useNotificationPermission();
+  const [isOpen, setIsOpen] = useState(false);
+  const reminderMinutes = field.value;
+  const isCounted = reminderMinutes.length > MAX_DESCRIBED_COUNT || otherAlarmCount > 0;
+
+  function changeReminders(nextMinutes: number[]): void {
+    field.onChange(nextMinutes);
+    if (nextMinutes.length > reminderMinutes.length) void requestOnce();
+  }
+
+  return (
+    <>
+      <ListItem
+        title="Reminders"
+        icon="notifications-outline"
+        value={
+          isCounted
+            ? formatCount(reminderMinutes.length + otherAlarmCount, 'reminder')
+            : describeReminders(reminderMinutes)
+        }
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <RemindersSheet
+          reminderMinutes={reminderMinutes}
+          otherAlarmCount={otherAlarmCount}
+          onChange={changeReminders}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,102 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { CommonActions, useNavigation, type NavigationProp } from '@react-navigation/native';
+import { useRef, useState, type ReactNode } from 'react';
+import { useForm, useWatch, type Control } from 'react-hook-form';
+
+import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
+import { getOccurrenceReference, type CalendarEvent, type DeviceCalendar } from '@/domain/calendarEvent';
+import { createEventFormSchema, getChangedFields, type EventFormValues } from '@/domain/eventForm';
+import type { RootStackParams } from '@/navigation/routes';
+import { useAppContext } from '@/state/appContext';
+import { useTargetCalendars } from '@/state/events/targetCalendars';
+import { useShowToast } from '@/state/toast';
+
+import { useCalendarAction } from '../useCalendarAction';
+import { useScopeSheet, type AskScope } from '../useScopeSheet';
+import type { EditorSource } from './editorSource';
+import { saveEventEdit, saveNewEvent } from './saveEvent';
+
+export type EventFormControl = Control<EventFormValues>;
+
+interface EventForm {
+  control: EventFormControl;
+  /** The calendar that Save writes to, if there is one. */
+  calendar: DeviceCalendar | undefined;
+  isSaved: boolean;
+  save: () => void;
+  askScope: AskScope;
+  scopeSheet: ReactNode;
+  discardSheet: ReactNode;
+}
+
+/** A write can change the id and the start, so the Event Detail screen below needs the new reference. */
+function updateDetailRoute(navigation: NavigationProp<RootStackParams>, event: CalendarEvent): void {
+  const route = navigation.getState().routes.at(-2);
+  if (route?.name !== 'EventDetail') return;
+  navigation.dispatch({
+    ...CommonActions.setParams({ reference: getOccurrenceReference(event) }),
+    source: route.key,
+  });
+}
+
+/** With `isMissing`, the stored event no longer exists, and Save creates a new one from the input. */
+export function useEventForm(source: EditorSource, isMissing: boolean): EventForm {
+  const context = useAppContext();
+  const navigation = useNavigation<NavigationProp<RootStackParams>>();
+  const showToast = useShowToast();
+  const runAction = useCalendarAction();
+  const { askScope, scopeSheet } = useScopeSheet();
+  const { calendars, defaultCalendar } = useTargetCalendars('planned');
+  const [isSaved, setIsSaved] = useState(false);
+  const isSavedRef = useRef(false);
+  const { initialValues } = source;
+  const storedEvent = isMissing ? undefined : source.details?.event;
+
+  function findCalendar(calendarId: string | null): DeviceCalendar | undefined {
+    return calendarId === null ? defaultCalendar : calendars.find(({ id }) => id === calendarId);
+  }
+
+  const { control, handleSubmit } = useForm<EventFormValues>({
+    defaultValues: initialValues,
+    mode: 'onChange',
+    resolver: zodResolver(
+      createEventFormSchema({
+        storedValues: storedEvent ? initialValues : null,
+        hasTargetCalendar: (calendarId) => findCalendar(calendarId) !== undefined,
+        supportsEndlessAllDayRepeat: context.services.calendarStore.supportsEndlessAllDayRepeat,
+      }),
+    ),
+  });
+  const calendar = findCalendar(useWatch({ control, name: 'calendarId' }));
+  const hasChanges = useWatch({
+    control,
+    compute: (values: EventFormValues) => Object.keys(getChangedFields(initialValues, values)).length > 0,
+  });
+  const { discardSheet, closeEditor } = useDiscardGuard(hasChanges);
+
+  async function saveValues(values: EventFormValues): Promise<void> {
+    if (!calendar || isSavedRef.current) return;
+    const submission = { source, values, calendar };
+    if (storedEvent) {
+      const updatedEvent = await saveEventEdit(context, submission, { event: storedEvent, askScope });
+      if (!updatedEvent) return;
+      updateDetailRoute(navigation, updatedEvent);
+    } else {
+      await saveNewEvent(context, submission);
+    }
+    isSavedRef.current = true;
+    setIsSaved(true);
+    context.services.playHaptic('success');
+    closeEditor();
+  }
+
+  function save(): void {
+    // The field with the error can be scrolled out of view.
+    const submit = handleSubmit(saveValues, () =>
+      showToast('Not saved yet. Check the fields marked in red.'),
+    );
+    runAction(submit, 'Couldn’t save the event. Your changes are still here.');
+  }
+
+  return { control, calendar, isSaved, save, askScope, scopeSheet, discardSheet };
+}
