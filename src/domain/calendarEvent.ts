@@ -81,6 +81,6 @@ export function filterEventsByRange<Event extends EventTiming>(
   return events.filter((event: EventTiming) =>
     event.isAllDay
       ? event.firstDate <= range.lastDate && event.lastDate >= range.firstDate
-      : event.startMs < rangeEndMs && (event.endMs > rangeStartMs || event.startMs === rangeStartMs),
+      : event.startMs < rangeEndMs && (event.endMs > rangeStartMs || event.startMs >= rangeStartMs),
   );
 }

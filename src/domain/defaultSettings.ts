@@ -7,7 +7,8 @@ import type { DateFormat, Settings } from './settings';
  * formatted sample, so that it does not depend on how an engine labels the fields in `formatToParts`.
  */
 function detectDateFormat(languageTag: string): DateFormat {
-  const dateTimeFormat = new Intl.DateTimeFormat(languageTag, {
+  // A Unicode extension can select another calendar system, as in `ja-JP-u-ca-japanese`.
+  const dateTimeFormat = new Intl.DateTimeFormat(languageTag.replace(/-u-.*/, ''), {
     year: 'numeric',
     month: '2-digit',
     day: '2-digit',
@@ -15,7 +16,7 @@ function detectDateFormat(languageTag: string): DateFormat {
   const sample = normalizeNumberText(dateTimeFormat.format(new Date(2033, 10, 22, 12)));
   const [, firstField = '', separator] = /(\d+)(\D)/.exec(sample) ?? [];
 
-  // The year differs from 2033 in a locale with another calendar system, so its length identifies it.
+  // Thai and Persian dates count years from another epoch, so the year is identified by its length.
   if (firstField.length === 4) return separator === '/' ? 7 : 6;
   if (firstField === '11') return 1;
   if (separator === '.') return 5;

@@ -17,7 +17,7 @@ const DECIMALS_ERROR = 'Use at most 2 decimal places.';
 const RANGE_ERROR = 'Enter a value from 0 to 100,000.';
 
 // Only known markers are dropped, so that `5k` is an error and not 5.
-const REGION_MARKER = '(?:US|CA|AU|MX|CN|JP|GB|A|C|R)?';
+const REGION_MARKER = '(?:US|CA|AU|MX|CN|JP|GB|UK|A|C|R)?';
 const CURRENCY_MARKER = [
   ...CURRENCY_CODES,
   `${REGION_MARKER}[$＄€£￡¥￥₩￦₹円元원] ?${REGION_MARKER}`,

@@ -1,4 +1,4 @@
-import { HOURS_PER_DAY, MINUTES_PER_HOUR } from './time';
+import { HOURS_PER_DAY, MINUTES_PER_DAY, MINUTES_PER_HOUR } from './time';
 
 /** Every parameter is a wall-clock minute of the day; see `getMinuteOfDay`. */
 export interface TimeFormatter {
@@ -40,7 +40,8 @@ export function createTimeFormatter(use24h: boolean): TimeFormatter {
     formatHour: (minuteOfDay) =>
       use24h ? formatShortTime(minuteOfDay) : `${formatHourNumber(minuteOfDay)} ${getDayPeriod(minuteOfDay)}`,
     formatTimeRange: (startMinute, endMinute) => {
-      const hasOnePeriod = startMinute <= endMinute && getDayPeriod(startMinute) === getDayPeriod(endMinute);
+      const isOneDay = startMinute <= endMinute && endMinute < MINUTES_PER_DAY;
+      const hasOnePeriod = isOneDay && getDayPeriod(startMinute) === getDayPeriod(endMinute);
       return `${hasOnePeriod ? formatShortTime(startMinute) : formatTime(startMinute)} – ${formatTime(endMinute)}`;
     },
   };

@@ -43,7 +43,7 @@ export function getEventCost(event: CountableEvent, rate: HourlyRate | null): nu
   if (event.isAllDay || event.role === 'notCounted') {
     return null;
   }
-  return getDurationCost(getElapsedMinutes(event.startMs, event.endMs), rate);
+  return getDurationCost(Math.max(0, getElapsedMinutes(event.startMs, event.endMs)), rate);
 }
 
 function createRoleTotals(): RoleTotals {
@@ -64,7 +64,7 @@ export function calculateTotals(
   const totals = { ...createRoleTotals(), days: dates.map((date) => ({ date, ...createRoleTotals() })) };
 
   for (const event of events) {
-    if (event.isAllDay || event.role === 'notCounted') continue;
+    if (event.isAllDay || event.role === 'notCounted' || event.endMs <= event.startMs) continue;
 
     for (let dayIndex = findDayIndex(boundaries, event.startMs); ; dayIndex++) {
       const boundary = boundaries[dayIndex];

@@ -31,7 +31,7 @@ function CalendarSettingsContent(): ReactNode {
   if (permission !== 'granted') {
     return (
       <>
-        <CalendarAccessBanner message="Todos and themes still work." />
+        <CalendarAccessBanner message="Todos still work." />
         <EmptyView
           icon="layers-outline"
           title="Your calendars belong here"

@@ -4,13 +4,12 @@ import { View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Icon } from '@/components/ui/Icon';
-import { ListItem } from '@/components/ui/ListItem';
-import { ListGroup } from '@/components/ui/Surface';
 import { createThemedStyles } from '@/components/ui/theme';
 import { radii } from '@/constants/tokens';
 import { useAppContext } from '@/state/appContext';
 import { requestCalendarAccess } from '@/state/calendarAccess';
 
+import { FeatureItem } from './FeatureItem';
 import { OnboardingStep } from './OnboardingStep';
 
 interface CalendarAccessStepProps {
@@ -42,23 +41,21 @@ export function CalendarAccessStep({ onBack, onContinue }: CalendarAccessStepPro
         <ActionButton label="Continue" isDisabled={request.isPending} onPress={() => request.mutate()} />
       }
     >
-      <ListGroup>
-        <ListItem
-          icon="sync-outline"
-          title="Nothing to import"
-          subtitle="Calendars that already sync to this phone appear, and your edits go straight to them."
-        />
-        <ListItem
-          icon="lock-closed-outline"
-          title="Nothing is sent to us"
-          subtitle="Hourworth has no servers and no analytics."
-        />
-        <ListItem
-          icon="options-outline"
-          title="It’s up to you"
-          subtitle="Todos and themes work without access, and you can allow it later."
-        />
-      </ListGroup>
+      <FeatureItem
+        icon="sync-outline"
+        title="Nothing to import"
+        description="Calendars that already sync to this phone appear, and your edits go straight to them."
+      />
+      <FeatureItem
+        icon="lock-closed-outline"
+        title="Nothing is sent to us"
+        description="Hourworth has no servers and no analytics."
+      />
+      <FeatureItem
+        icon="options-outline"
+        title="It’s up to you"
+        description="Todos and themes work without access, and you can allow it later."
+      />
     </OnboardingStep>
   );
 }

@@ -2,10 +2,9 @@ import type { ReactNode } from 'react';
 import { Image, StyleSheet } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
-import { ListItem } from '@/components/ui/ListItem';
-import { ListGroup } from '@/components/ui/Surface';
 import { radii } from '@/constants/tokens';
 
+import { FeatureItem } from './FeatureItem';
 import { OnboardingStep } from './OnboardingStep';
 
 const APP_ICON_SIZE = 72;
@@ -19,23 +18,21 @@ export function WelcomeStep({ onContinue }: { onContinue: () => void }): ReactNo
       message="Hourworth keeps your calendar, habits and goals together. No account, no ads."
       footer={<ActionButton label="Get started" onPress={onContinue} />}
     >
-      <ListGroup>
-        <ListItem
-          icon="pricetag-outline"
-          title="See what your time costs"
-          subtitle="Every event shows its price, at the value you put on one hour."
-        />
-        <ListItem
-          icon="checkmark-circle-outline"
-          title="Build daily habits"
-          subtitle="Repeating todos keep a check for each day, and a streak."
-        />
-        <ListItem
-          icon="flag-outline"
-          title="Keep your goals in view"
-          subtitle="A theme for the day, week, month or year sits above your calendar."
-        />
-      </ListGroup>
+      <FeatureItem
+        icon="pricetag-outline"
+        title="See what your time costs"
+        description="Every event shows its price, at the value you put on one hour."
+      />
+      <FeatureItem
+        icon="checkmark-circle-outline"
+        title="Build daily habits"
+        description="Repeating todos keep a check for each day, and a streak."
+      />
+      <FeatureItem
+        icon="flag-outline"
+        title="Keep your goals in view"
+        description="A theme for the day, week, month or year sits above your calendar."
+      />
     </OnboardingStep>
   );
 }
