@@ -4,7 +4,7 @@ import type { Todo } from './todos/todo';
 import { getTodoStatus, isHabitOnDate } from './todos/todoStatus';
 
 /** iOS keeps no more pending notifications than this for one app. */
-export const MAX_PENDING_REMINDERS = 64;
+const MAX_PENDING_REMINDERS = 64;
 
 export interface Reminder {
   todo: Todo;

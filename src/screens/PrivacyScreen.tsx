@@ -92,7 +92,9 @@ export function PrivacyScreen(): ReactNode {
           <SectionTitle title={title} />
           <ListGroup>
             {items.map((item) => (
-              <ListItem key={item.title} {...item} />
+              <View key={item.title} accessible style={styles.item}>
+                <ListItem {...item} />
+              </View>
             ))}
           </ListGroup>
         </Fragment>
@@ -103,5 +105,6 @@ export function PrivacyScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.md },
+  item: { paddingVertical: spacing.xs },
   summaryText: { gap: spacing.xs },
 });

@@ -14,6 +14,9 @@ test.each([
   ['CRLF line ends', TEXT.replaceAll('\n', '\r\n')],
   ['CR line ends', TEXT.replaceAll('\n', '\r')],
   ['surrounding blank lines', `\n\n${TEXT}\n\n`],
+  ['a space before the time', TEXT.replaceAll('2027-01-01T14', '2027-01-01 14')],
+  ['an instant with an offset', TEXT.replaceAll('T14:00:00.000Z', 'T19:30:00.000+05:30')],
+  ['an offset without a colon', TEXT.replaceAll('T14:00:00.000Z', 'T09:00:00.000-0500')],
   ['an unknown field', buildBackupText((file) => (file.todos[0].color = 'red'))],
   ['a device-specific setting', buildBackupText((file) => (file.settings.hiddenCalendarIds = ['7']))],
 ])('%s makes no difference', (_description, text) => {
@@ -35,6 +38,7 @@ test.each([
 
 test.each([
   ['it has an invalid version: “0”', (file) => (file.version = 0)],
+  ['it has an invalid version: “1” (expected a number)', (file) => (file.version = '1')],
   ['it has no todos', (file) => delete file.todos],
   ['it has an invalid settings.currency: “XYZ”', (file) => (file.settings.currency = 'XYZ')],
   [
@@ -49,7 +53,7 @@ test.each([
     (file) => (file.todos[0].notes = '😀'.repeat(5001)),
   ],
   [
-    'todo 1 (“Stretch”) has an invalid dueDate: “2027-02-30”',
+    'todo 1 (“Stretch”) has an invalid dueDate: “2027-02-30” (expected a date as YYYY-MM-DD)',
     (file) => (file.todos[0].dueDate = '2027-02-30'),
   ],
   [
@@ -57,7 +61,7 @@ test.each([
     (file) => (file.todos[0].reminderMinute = 1440),
   ],
   [
-    'todo 1 (“Stretch”) has an invalid checks[1].date: “01/06/2027”',
+    'todo 1 (“Stretch”) has an invalid checks[1].date: “01/06/2027” (expected a date as YYYY-MM-DD)',
     (file) => (file.todos[0].checks[1].date = '01/06/2027'),
   ],
   [

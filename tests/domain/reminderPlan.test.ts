@@ -68,11 +68,22 @@ test('a reminder keeps its wall-clock time across a clock change', () => {
 });
 
 test.each([
-  ['skipped', 150, '2027-03-14T05:00:00Z', ['2027-03-14T07:30:00.000Z', '2027-03-15T06:30:00.000Z']],
-  ['repeated', 90, '2027-11-07T04:00:00Z', ['2027-11-07T05:30:00.000Z', '2027-11-08T06:30:00.000Z']],
-])('a reminder in the %s hour fires once that day', (_description, reminderMinute, now, expectedTimes) => {
-  expect(listFireTimes(buildHabit('pill', {}, { reminderMinute }), Date.parse(now))).toEqual(expectedTimes);
-});
+  [
+    'skipped',
+    { reminderMinute: 150, now: '2027-03-14T05:00:00Z' },
+    ['2027-03-14T07:30:00.000Z', '2027-03-15T06:30:00.000Z'],
+  ],
+  [
+    'repeated',
+    { reminderMinute: 90, now: '2027-11-07T04:00:00Z' },
+    ['2027-11-07T05:30:00.000Z', '2027-11-08T06:30:00.000Z'],
+  ],
+])(
+  'a reminder in the %s hour fires once that day',
+  (_description, { reminderMinute, now }, expectedTimes) => {
+    expect(listFireTimes(buildHabit('pill', {}, { reminderMinute }), Date.parse(now))).toEqual(expectedTimes);
+  },
+);
 
 test('among more than 64 simultaneous reminders the higher priority is kept', () => {
   const todos = Array.from({ length: 70 }, (_, index) =>

@@ -33,23 +33,38 @@ function formatItem(json: unknown, listName: BackupFault['listName'], index: num
   return `${noun} ${index + 1}${typeof name === 'string' && name.trim() ? ` (${quoteText(name)})` : ''}`;
 }
 
-function describeInvalidValue(fieldPath: readonly PropertyKey[], value: unknown): string {
+function formatExpectation(issue: z.core.$ZodIssue): string {
+  if (issue.code === 'invalid_type' && issue.expected === 'number') return ' (expected a number)';
+  return issue.code === 'custom' && issue.params ? ` (expected ${issue.params.expected})` : '';
+}
+
+function describeInvalidValue(
+  fieldPath: readonly PropertyKey[],
+  value: unknown,
+  issue: z.core.$ZodIssue,
+): string {
   if (fieldPath.length === 0) return 'can’t be read';
   const field = z.core.toDotPath(fieldPath);
-  if (value === undefined) return `has no ${field}`;
-  return `has an invalid ${field}: ${quoteText(typeof value === 'string' ? value : JSON.stringify(value))}`;
+  if (value === undefined || value === null) return `has no ${field}`;
+  const valueText = quoteText(typeof value === 'string' ? value : JSON.stringify(value));
+  return `has an invalid ${field}: ${valueText}${formatExpectation(issue)}`;
 }
 
 export function formatFaultMessage(json: unknown, { listName, index, description }: BackupFault): string {
   return `The backup is damaged: ${formatItem(json, listName, index)} ${description}.`;
 }
 
-/** Names the value of `json` at `path`, which the schema rejected. */
-export function formatInvalidValueMessage(json: unknown, path: readonly PropertyKey[]): string {
+/** Names the value of `json` that the schema rejected with `issue`. */
+export function formatInvalidValueMessage(json: unknown, issue: z.core.$ZodIssue): string {
+  const { path } = issue;
   const [listName, index, ...fieldPath] = path;
   const value = getValueAtPath(json, path);
   if (isItemListName(listName) && typeof index === 'number') {
-    return formatFaultMessage(json, { listName, index, description: describeInvalidValue(fieldPath, value) });
+    return formatFaultMessage(json, {
+      listName,
+      index,
+      description: describeInvalidValue(fieldPath, value, issue),
+    });
   }
-  return `The backup is damaged: it ${describeInvalidValue(path, value)}.`;
+  return `The backup is damaged: it ${describeInvalidValue(path, value, issue)}.`;
 }

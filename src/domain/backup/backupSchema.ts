@@ -26,8 +26,13 @@ const PERIOD_KEY_CHECKS: Record<PeriodScope, (periodKey: string) => boolean> = {
 };
 
 const idSchema = z.string().regex(/^[\w-]{1,64}$/);
-const dateSchema = z.string().refine(isLocalDate);
-const instantSchema = z.iso.datetime({ offset: true });
+const dateSchema = z.string().refine(isLocalDate, { params: { expected: 'a date as YYYY-MM-DD' } });
+/** A tool that rewrites the file can put a space before the time, or use an offset. The database holds UTC. */
+const instantSchema = z
+  .string()
+  .overwrite((text) => text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
+  .pipe(z.iso.datetime({ offset: true }))
+  .transform((text) => (text.endsWith('Z') ? text : new Date(text).toISOString()));
 
 const recurrencePeriodSchema = z
   .object({
@@ -80,7 +85,7 @@ export const backupHeaderSchema = z.object({ format: z.literal(BACKUP_FORMAT), v
 
 /** docs/backup-format.md describes this format. Unknown keys are dropped. */
 export const backupFileSchema = backupHeaderSchema.extend({
-  version: z.literal(BACKUP_VERSION),
+  version: z.number().pipe(z.literal(BACKUP_VERSION)),
   exportedAt: instantSchema,
   settings: portableSettingsSchema.extend({ companionLinkTemplate: companionLinkTemplateSchema.nullable() }),
   folders: z.array(folderSchema),

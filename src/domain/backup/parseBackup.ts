@@ -49,7 +49,10 @@ function validateBackup(json: unknown): BackupParseResult {
   }
 
   const result = backupFileSchema.safeParse(json);
-  if (!result.success) return { error: formatInvalidValueMessage(json, result.error.issues[0]?.path ?? []) };
+  if (!result.success) {
+    const [issue] = result.error.issues;
+    return { error: issue ? formatInvalidValueMessage(json, issue) : FOREIGN_FILE_MESSAGE };
+  }
   const fault = findIntegrityFault(result.data);
   return fault ? { error: formatFaultMessage(json, fault) } : { backup: toBackup(result.data) };
 }
