@@ -20,13 +20,19 @@ function readValuesByTodoId(
   table: TodoDetailTable,
   column: SQLiteColumn,
 ): Map<string, string[]> {
+  // The primary key gives this order for free, whereas an `order by` inside the aggregate sorts again.
+  const sorted = database
+    .select({ todoId: table.todoId, value: column })
+    .from(table)
+    .orderBy(table.todoId, column)
+    .as('sorted');
   const rows = database
     .select({
-      todoId: table.todoId,
-      joinedValues: sql<string>`group_concat(${column}, ${VALUE_SEPARATOR} order by ${column})`,
+      todoId: sorted.todoId,
+      joinedValues: sql<string>`group_concat(${sorted.value}, ${VALUE_SEPARATOR})`,
     })
-    .from(table)
-    .groupBy(table.todoId)
+    .from(sorted)
+    .groupBy(sorted.todoId)
     .all();
   return new Map(rows.map(({ todoId, joinedValues }) => [todoId, joinedValues.split(VALUE_SEPARATOR)]));
 }

@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { openPreview, restartPreview } from './support/preview';
-import { createTouchscreen, dragTouch, getCenter } from './support/touch';
+import { createTouchscreen, dragTouch, getCenter, HOLD_MS } from './support/touch';
 
 const HEALTH_TITLES = ['Book the dentist', 'Evening routine', 'Stretch', 'Long run'];
 
@@ -33,6 +33,16 @@ async function openHealthList(page) {
   await openTodos(page, { scenario: 'demo' });
   await getRow(page, 'Health').tap();
   await expect.poll(() => listRowTitles(page)).toEqual(HEALTH_TITLES);
+}
+
+async function swipeRowLeft(page, title) {
+  const { x, y } = await getCenter(getRow(page, title));
+  const touchscreen = await createTouchscreen(page);
+  await touchscreen.press({ x, y });
+  await touchscreen.moveTo({ x: x - 160, y });
+  // Chromium swallows a tap that follows a fling, so the finger rests before it lifts.
+  await page.waitForTimeout(HOLD_MS);
+  await touchscreen.release();
 }
 
 async function addHabit(page, { title, repeat, startDate }) {
@@ -89,9 +99,8 @@ test('acceptance 11: with calendar access denied, the banner shows and todos wor
 
 test('a swiped row can be deleted and brought back', async ({ page }) => {
   await openHealthList(page);
-  const from = await getCenter(getRow(page, 'Book the dentist'));
 
-  await dragTouch(page, { from, to: { x: from.x - 120, y: from.y } });
+  await swipeRowLeft(page, 'Book the dentist');
   await getRow(page, 'Delete').tap();
 
   await expect.poll(() => listRowTitles(page)).toEqual(['Evening routine', 'Stretch', 'Long run']);
@@ -101,9 +110,8 @@ test('a swiped row can be deleted and brought back', async ({ page }) => {
 
 test('a swiped habit can be skipped', async ({ page }) => {
   await openHealthList(page);
-  const from = await getCenter(getRow(page, 'Stretch'));
 
-  await dragTouch(page, { from, to: { x: from.x - 160, y: from.y } });
+  await swipeRowLeft(page, 'Stretch');
   await getRow(page, 'Skip this day').tap();
 
   await expect(getRow(page, 'Stretch')).toHaveAccessibleName('Stretch, Skipped · Every day, streak of 33');
@@ -128,13 +136,12 @@ test('a row dragged by its handle keeps its new position after a restart', async
 test('a row held at the bottom edge scrolls the list and drops at its end', async ({ page }) => {
   await openTodos(page, { scenario: 'demo' });
   await getRow(page, 'All').tap();
-  await getRow(page, 'Send the invoice').hover();
   const from = await getCenter(page.getByTestId('drag-handle-invoice'));
   const touchscreen = await createTouchscreen(page);
 
   await touchscreen.press(from);
-  await touchscreen.moveTo({ x: from.x, y: page.viewportSize().height - 60 });
-  await expect(getRow(page, 'Fix the bike light')).toBeInViewport({ ratio: 1 });
+  await touchscreen.moveTo({ x: from.x, y: page.viewportSize().height - 20 });
+  await expect(page.getByText('Not due on this day')).toBeInViewport({ ratio: 1 });
   await touchscreen.release();
 
   await expect

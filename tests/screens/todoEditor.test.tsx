@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { buildStoredEvent } from '../support/buildEvents';
 import { confirmPicker, press, runAccessibilityAction, typeText } from '../support/interactions';
 import { buildChain, buildFolder, buildHabit, buildTodo } from '../support/todoBuilders';
 import { getCheckbox, getRow, listRowTitles, openRow, renderTodos } from '../support/todoScreens';
@@ -202,6 +203,32 @@ describe('a habit', () => {
     await press('Undo');
 
     expect(listRowTitles()).toEqual(['Read']);
+  });
+});
+
+describe('Schedule', () => {
+  test('opens the event editor with the title and notes', async () => {
+    await renderEditor({ ...CALL_TODO, notes: 'Ask about the quote' });
+
+    await openRow('Schedule');
+
+    expect(screen.getByText('New event')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Call');
+    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Ask about the quote');
+  });
+
+  test('takes the next free hour of the date in view', async () => {
+    await renderTodos([CALL_TODO], {
+      events: [buildStoredEvent({ title: 'Review', start: '2027-01-14T09:00', end: '2027-01-14T10:30' })],
+    });
+    await openRow('All');
+    await press('Next day');
+    await openRow('Call');
+
+    await openRow('Schedule');
+
+    expect(getRow('Start date')).toHaveAccessibleName('Start date, Jan 14, 2027');
+    expect(getRow('Start time')).toHaveAccessibleName('Start time, 11:00 AM');
   });
 });
 

@@ -15,7 +15,7 @@ export async function renderTodos(todos = [], { folders = [], ...options } = {})
 }
 
 /** A row's accessible name is its title, then its details after a comma. */
-export function getRowName(title) {
+function getRowName(title) {
   return new RegExp(`^${title}(,|$)`);
 }
 

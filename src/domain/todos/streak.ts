@@ -3,6 +3,9 @@ import { isHabitDueOnDate } from './recurrencePeriods';
 import type { Progress, Todo } from './todo';
 import { countProgress, getRecordedStatus, type TodoStatus } from './todoStatus';
 
+/** A streak can span years, and a row asks for it on every render and every reuse. */
+const streakCache = new WeakMap<Todo, { today: LocalDate; streak: number }>();
+
 /** Returns the status that counts toward the statistics of a habit. Today is no miss until it is over. */
 function getCountedStatus(todo: Todo, date: LocalDate, today: LocalDate): TodoStatus {
   if (date > today || !isHabitDueOnDate(todo, date)) return 'notDue';
@@ -12,6 +15,9 @@ function getCountedStatus(todo: Todo, date: LocalDate, today: LocalDate): TodoSt
 
 /** Counts the consecutive checked due dates up to `today`. A skipped date neither breaks nor extends them. */
 export function calculateStreak(todo: Todo, today: LocalDate): number {
+  const cached = streakCache.get(todo);
+  if (cached?.today === today) return cached.streak;
+
   const firstCheckedDate = todo.checkedDates[0] ?? today;
   let streak = 0;
   for (let date = today; date >= firstCheckedDate; date = addDays(date, -1)) {
@@ -19,6 +25,7 @@ export function calculateStreak(todo: Todo, today: LocalDate): number {
     if (status === 'unchecked') break;
     if (status === 'checked') streak += 1;
   }
+  streakCache.set(todo, { today, streak });
   return streak;
 }
 

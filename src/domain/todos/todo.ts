@@ -50,12 +50,12 @@ export interface Folder {
   sortIndex: number;
 }
 
-export interface TodoSkip {
+interface TodoSkip {
   todoId: string;
   date: LocalDate;
 }
 
-export interface TodoCheck extends TodoSkip {
+interface TodoCheck extends TodoSkip {
   /** An ISO instant. */
   checkedAt: string;
 }

@@ -4,9 +4,9 @@ import { countCodePoints } from '../text';
 import type { Folder, TodoRecord } from './todo';
 
 /** Lengths are in code points. */
-export const MAX_TITLE_LENGTH = 200;
-export const MAX_NOTES_LENGTH = 5000;
-export const MAX_FOLDER_NAME_LENGTH = 60;
+const MAX_TITLE_LENGTH = 200;
+const MAX_NOTES_LENGTH = 5000;
+const MAX_FOLDER_NAME_LENGTH = 60;
 
 function limitLength(schema: z.ZodString, maxLength: number): z.ZodString {
   return schema.refine((text) => countCodePoints(text) <= maxLength, {

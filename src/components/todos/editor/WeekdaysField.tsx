@@ -26,14 +26,13 @@ export function WeekdaysField({ control }: TodoFieldProps): ReactNode {
     <View style={styles.field}>
       <View style={styles.chips}>
         {listWeekdays(firstWeekday).map((weekday) => (
-          <View key={weekday} style={styles.chip}>
-            <ChoiceChip
-              text={getWeekdayName(weekday).charAt(0)}
-              label={getWeekdayName(weekday)}
-              isSelected={weekdays.includes(weekday)}
-              onPress={() => toggleWeekday(weekday)}
-            />
-          </View>
+          <ChoiceChip
+            key={weekday}
+            text={getWeekdayName(weekday).charAt(0)}
+            label={getWeekdayName(weekday)}
+            isSelected={weekdays.includes(weekday)}
+            onPress={() => toggleWeekday(weekday)}
+          />
         ))}
       </View>
       <FieldError message={weekdays.length === 0 ? NO_WEEKDAY_MESSAGE : undefined} />
@@ -43,6 +42,5 @@ export function WeekdaysField({ control }: TodoFieldProps): ReactNode {
 
 const styles = StyleSheet.create({
   field: { padding: spacing.md, gap: spacing.sm },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xxs },
-  chip: { flexGrow: 1 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: spacing.sm },
 });

@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     marginHorizontal: spacing.lg,
+    marginBottom: spacing.sm,
     paddingHorizontal: spacing.xs,
   },
   date: { flex: 1, paddingVertical: spacing.xs + spacing.xxs },

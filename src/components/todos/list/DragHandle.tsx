@@ -15,7 +15,7 @@ const FAILURE_DISTANCE = 8;
 
 export function DragHandleIcon(): ReactNode {
   return (
-    <View style={styles.icon}>
+    <View style={styles.handle}>
       <Icon name="reorder-two-outline" tone="mutedText" />
     </View>
   );
@@ -44,7 +44,7 @@ export function DragHandle({ todoId, controls }: { todoId: string; controls: Reo
   });
   return (
     <GestureDetector gesture={pan}>
-      <View testID={`drag-handle-${todoId}`} collapsable={false}>
+      <View testID={`drag-handle-${todoId}`} collapsable={false} style={styles.handle}>
         <DragHandleIcon />
       </View>
     </GestureDetector>
@@ -52,8 +52,7 @@ export function DragHandle({ todoId, controls }: { todoId: string; controls: Reo
 }
 
 const styles = StyleSheet.create({
-  icon: {
-    flexGrow: 1,
+  handle: {
     width: MIN_TARGET_SIZE,
     alignItems: 'center',
     justifyContent: 'center',

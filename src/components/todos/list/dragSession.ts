@@ -59,8 +59,11 @@ export function createDragSession(list: FlashListRef<TodoListItem>, todoId: stri
     scrollAtEdge: (translationY) => {
       const rowTop = viewportTop + translationY;
       const viewportHeight = list.getWindowSize().height;
-      const spaceAbove = getScrollTop() - (getSiblingBounds(0)?.top ?? 0);
-      const spaceBelow = (getSiblingBounds(spans.length - 1)?.bottom ?? 0) - getScrollTop() - viewportHeight;
+      // The outermost siblings scroll clear of the edges, where a finger can reach past them.
+      const minScrollTop = Math.max(0, (getSiblingBounds(0)?.top ?? 0) - EDGE_HEIGHT);
+      const maxScrollTop = (getSiblingBounds(spans.length - 1)?.bottom ?? 0) + EDGE_HEIGHT - viewportHeight;
+      const spaceAbove = getScrollTop() - minScrollTop;
+      const spaceBelow = maxScrollTop - getScrollTop();
       const step =
         translationY < 0
           ? -Math.min(getEdgeScrollStep(EDGE_HEIGHT - rowTop), Math.max(0, spaceAbove))
