@@ -23,13 +23,13 @@ export function WidgetHelpScreen(): ReactNode {
       <ListGroup>
         <ListItem
           icon="eye-outline"
-          title="Choose what they show"
+          title="Choose calendars"
           subtitle="Hidden calendars and tracked time stay off your widgets."
           onPress={() => navigation.navigate('CalendarSettings')}
         />
         <ListItem
           icon="refresh-outline"
-          title="They keep up on their own"
+          title="Staying up to date"
           subtitle="Changes made in other apps can take a while to appear. Open Hourworth to bring them in right away."
         />
       </ListGroup>

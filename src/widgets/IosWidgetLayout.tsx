@@ -195,13 +195,11 @@ export function IosWidgetLayout(
         </HStack>
       );
     }
-    // The title starts in the bar's first cell and overflows into the cells of its other days.
-    const titleFrame = frame({ width: segment.dayCount * MIN_DAY_WIDTH - 5, alignment: 'leading' });
+    // The negative inset lets the title run from the bar's first cell into the cells of its other days.
+    const titleInset = padding({ leading: 3, trailing: 3 - (segment.dayCount - 1) * MIN_DAY_WIDTH });
     const textStyle = styleText(9, colors.events[segment.color]?.onSolid ?? colors.text, 'semibold');
     return (
-      <Text modifiers={textStyle.concat(titleFrame, padding({ leading: 3 }), equalWidthLeading)}>
-        {segment.title}
-      </Text>
+      <Text modifiers={textStyle.concat(equalWidthLeading, titleInset, equalWidth)}>{segment.title}</Text>
     );
   }
 

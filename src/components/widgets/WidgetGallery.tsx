@@ -45,7 +45,7 @@ export function WidgetGallery(): ReactNode {
       </WidgetPicture>
       <WidgetPicture
         name="Month"
-        description="The whole month, with its theme. Tap a day to open it."
+        description="The whole month. Tap a day to open it."
         title={formatMonth(today)}
         caption="Build the writing habit"
       >

@@ -14,7 +14,7 @@ export const UPCOMING_EVENT_COUNT = 5;
 const MAX_TITLE_LENGTH = 48;
 
 /** An event with the half-open range of instants that it occupies in the device zone. */
-export interface EventSpan {
+interface EventSpan {
   event: VisibleEvent;
   startMs: number;
   endMs: number;
