@@ -4,6 +4,7 @@ import { EventDetailView, type ShownEvent } from '@/components/events/detail/Eve
 import { UnavailableEvent } from '@/components/events/UnavailableEvent';
 import { BackHeader } from '@/components/ui/ScreenHeader';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
+import { getOccurrenceKey } from '@/domain/calendarEvent';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useCalendarAccess } from '@/state/calendarAccess';
 import { useEventDetails } from '@/state/events/eventDetails';
@@ -26,6 +27,8 @@ export function EventDetailScreen({ navigation, route }: RootScreenProps<'EventD
   }
   return (
     <EventDetailView
+      // A link can replace the reference, and an open sheet must not carry over to another event.
+      key={getOccurrenceKey(route.params.reference)}
       {...shownEvent}
       onDeleted={() => {
         setDeletedEvent(shownEvent);

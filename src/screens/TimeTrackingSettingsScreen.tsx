@@ -1,30 +1,21 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { LinkTemplateForm } from '@/components/events/tracking/LinkTemplateForm';
 import { useOpenCompanionStore } from '@/components/events/tracking/useCompanionHandOff';
-import { AppText } from '@/components/ui/AppText';
+import { SettingsNote } from '@/components/settings/SettingsNote';
+import { TrackerGuide } from '@/components/settings/TrackerGuide';
 import { Icon } from '@/components/ui/Icon';
 import { ListItem } from '@/components/ui/ListItem';
 import { BackHeader } from '@/components/ui/ScreenHeader';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { ListGroup } from '@/components/ui/Surface';
-import { spacing } from '@/constants/tokens';
 import { DEFAULT_COMPANION } from '@/domain/companionLink';
 import { joinWithAnd } from '@/domain/listFormat';
 import { getCalendarRole } from '@/domain/visibleEvent';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useCalendarAccess } from '@/state/calendarAccess';
 import { useSetting, useUpdateSettings } from '@/state/settings';
-
-function Explanation({ children }: { children: string }): ReactNode {
-  return (
-    <AppText variant="label" weight="regular" tone="mutedText" style={styles.explanation}>
-      {children}
-    </AppText>
-  );
-}
 
 export function TimeTrackingSettingsScreen({
   navigation,
@@ -65,10 +56,10 @@ export function TimeTrackingSettingsScreen({
         />
       </ListGroup>
       <LinkTemplateForm isVisible={isCustom} />
-      <Explanation>
+      <SettingsNote>
         When you track an event, its times and notes go to that app, which may store them online. Hourworth
         only opens the link.
-      </Explanation>
+      </SettingsNote>
       {!isCustom && (
         <ListGroup>
           <ListItem
@@ -88,13 +79,7 @@ export function TimeTrackingSettingsScreen({
           onPress={() => navigation.navigate('CalendarSettings')}
         />
       </ListGroup>
-      <Explanation>
-        Events in a tracked calendar appear beside your plan. To see a tracker’s entries, turn on its calendar
-        sync or subscribe to its calendar feed, then mark that calendar as tracked time. Or choose “Record
-        here” on any event.
-      </Explanation>
+      <TrackerGuide />
     </ScreenLayout>
   );
 }
-
-const styles = StyleSheet.create({ explanation: { paddingHorizontal: spacing.xs } });

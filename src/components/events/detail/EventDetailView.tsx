@@ -102,9 +102,6 @@ export function EventDetailView({
       <EventHeading event={visibleEvent} calendar={calendar} />
       <EventTotals event={visibleEvent} />
       <EventFacts event={event} details={details} />
-      <Surface>
-        <ListItem title="Record here" icon="stopwatch-outline" onPress={recordHere} />
-      </Surface>
       {event.notes.trim() !== '' && (
         <>
           <SectionTitle title="Notes" />
@@ -113,6 +110,9 @@ export function EventDetailView({
           </Surface>
         </>
       )}
+      <Surface>
+        <ListItem title="Record here" icon="stopwatch-outline" onPress={recordHere} />
+      </Surface>
       {installSheet}
       {deleteSheet}
     </ScreenLayout>
@@ -121,5 +121,5 @@ export function EventDetailView({
 
 const styles = StyleSheet.create({
   buttonRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1 },
+  button: { flexGrow: 1, minWidth: '48%' },
 });

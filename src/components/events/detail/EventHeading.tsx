@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CalendarDot } from '@/components/settings/CalendarDot';
 import { AppText } from '@/components/ui/AppText';
 import { spacing } from '@/constants/tokens';
 import type { DeviceCalendar } from '@/domain/calendarEvent';
@@ -8,7 +9,6 @@ import { getEventTimeLines } from '@/domain/eventTimeLines';
 import type { VisibleEvent } from '@/domain/visibleEvent';
 import { useFormatters } from '@/state/display';
 
-import { ColorDot } from '../ColorDot';
 import { ROLE_LABELS } from '../roleLabels';
 
 /** A longer title is set smaller, so that the time stays on the first screen. */
@@ -31,7 +31,7 @@ export function EventHeading({
   return (
     <View style={styles.heading}>
       <View style={styles.calendar}>
-        <ColorDot color={event.color} />
+        <CalendarDot color={event.color} />
         <AppText variant="label" tone="mutedText" style={styles.calendarText}>
           {[...new Set(labels)].filter(Boolean).join(' · ')}
         </AppText>

@@ -1,6 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
+import { CalendarDot } from '@/components/settings/CalendarDot';
+import { ItemError } from '@/components/todos/ItemError';
+import { Icon } from '@/components/ui/Icon';
 import { ListItem } from '@/components/ui/ListItem';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import type { DeviceCalendar } from '@/domain/calendarEvent';
@@ -8,9 +11,7 @@ import { getCalendarRole } from '@/domain/visibleEvent';
 import { useTargetCalendars } from '@/state/events/targetCalendars';
 import { useSetting } from '@/state/settings';
 
-import { ColorDot } from '../ColorDot';
 import { ROLE_LABELS } from '../roleLabels';
-import { RowError } from './RowError';
 import type { EventFormControl } from './useEventForm';
 
 interface CalendarFieldProps {
@@ -42,10 +43,16 @@ export function CalendarField({ control, calendar, onLockedPress }: CalendarFiel
         title="Calendar"
         icon="calendar-clear-outline"
         value={calendar?.title ?? 'None'}
+        trailing={
+          <>
+            {calendar && <CalendarDot color={calendar.color} />}
+            <Icon name="chevron-forward" size="sm" tone="mutedText" />
+          </>
+        }
         isDisabled={calendars.length === 0}
         onPress={onLockedPress ?? (() => setIsOpen(true))}
       />
-      <RowError message={calendar ? undefined : fieldState.error?.message} />
+      <ItemError message={calendar ? undefined : fieldState.error?.message} />
       {isOpen && (
         <OptionSheet
           title="Calendar"
@@ -54,7 +61,7 @@ export function CalendarField({ control, calendar, onLockedPress }: CalendarFiel
             value: option.id,
             title: option.title,
             subtitle: describeCalendar(option),
-            leading: <ColorDot color={option.color} />,
+            leading: <CalendarDot color={option.color} />,
           }))}
           onChange={field.onChange}
           onClose={() => setIsOpen(false)}

@@ -9,8 +9,6 @@ import { useNotificationPermission } from '@/state/notificationPermission';
 import { RemindersSheet } from './RemindersSheet';
 import type { EventFormControl } from './useEventForm';
 
-const MAX_DESCRIBED_COUNT = 2;
-
 export function RemindersField({
   control,
   otherAlarmCount,
@@ -22,7 +20,7 @@ export function RemindersField({
   const { requestOnce } = useNotificationPermission();
   const [isOpen, setIsOpen] = useState(false);
   const reminderMinutes = field.value;
-  const isCounted = reminderMinutes.length > MAX_DESCRIBED_COUNT || otherAlarmCount > 0;
+  const isCounted = reminderMinutes.length > 1 || otherAlarmCount > 0;
 
   function changeReminders(nextMinutes: number[]): void {
     field.onChange(nextMinutes);

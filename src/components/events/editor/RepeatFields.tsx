@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
+import { ItemError } from '@/components/todos/ItemError';
 import { ListItem } from '@/components/ui/ListItem';
 import { OptionSheet, type SheetOption } from '@/components/ui/OptionSheet';
 import { describeInterval } from '@/domain/repeatDescription';
@@ -8,7 +9,6 @@ import { REPEAT_PRESET_NAMES, REPEAT_PRESETS, type RepeatValues } from '@/domain
 import { useServices } from '@/state/appContext';
 
 import { RepeatEndFields } from './RepeatEndFields';
-import { RowError } from './RowError';
 import type { EventFormControl } from './useEventForm';
 
 interface RepeatFieldsProps {
@@ -52,7 +52,7 @@ export function RepeatFields({ control, onLockedPress }: RepeatFieldsProps): Rea
           onChange={changeRepeat}
         />
       )}
-      <RowError message={fieldState.error?.message} />
+      <ItemError message={fieldState.error?.message} />
       {isOpen && (
         <OptionSheet
           title="Repeat"

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { SettingsNote } from '@/components/settings/SettingsNote';
 import { IconBox } from '@/components/ui/IconBox';
 import { Surface } from '@/components/ui/Surface';
 import { TextField } from '@/components/ui/TextField';
@@ -70,9 +70,9 @@ export function NotesField({ control, isHtml }: FieldProps & { isHtml: boolean }
         />
       </Surface>
       {isHtml && (
-        <AppText variant="label" weight="regular" tone="mutedText" style={styles.hint}>
+        <SettingsNote>
           Another app formatted these notes. If you edit them, they are saved as plain text.
-        </AppText>
+        </SettingsNote>
       )}
     </>
   );
@@ -82,5 +82,4 @@ const styles = StyleSheet.create({
   locationRow: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.lg },
   locationField: { flex: 1, paddingLeft: spacing.md },
   notes: { minHeight: NOTES_MIN_HEIGHT },
-  hint: { paddingHorizontal: spacing.xs },
 });

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
+import { ItemError } from '@/components/todos/ItemError';
 import { Separator, Surface } from '@/components/ui/Surface';
 import { SwitchItem } from '@/components/ui/SwitchItem';
 import type { TimedTiming } from '@/domain/calendarEvent';
@@ -18,7 +19,6 @@ import type { CalendarRole } from '@/domain/visibleEvent';
 
 import { CostRow } from './CostRow';
 import { DateTimeRow } from './DateTimeRow';
-import { RowError } from './RowError';
 import type { EventFormControl } from './useEventForm';
 
 interface TimingFieldsProps {
@@ -74,7 +74,7 @@ export function TimingFields({ control, role, isAllDayLocked }: TimingFieldsProp
           }
         }
       />
-      <RowError message={fieldState.error?.message} />
+      <ItemError message={fieldState.error?.message} />
       {endsAfterStart(timing) && <CostRow timing={timing} role={role} />}
     </Surface>
   );
