@@ -2,7 +2,7 @@ import { addDays, getDayOffset, type LocalDate } from './localDate';
 import { MAX_MONTH_WEEKS } from './settings';
 import { DAYS_PER_WEEK } from './time';
 
-export interface MonthResize {
+interface MonthResize {
   /** The first date of the grid before the resize. */
   firstDate: LocalDate;
   selectedDate: LocalDate;

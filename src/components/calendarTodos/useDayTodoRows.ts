@@ -12,7 +12,7 @@ import { useSetting } from '@/state/settings';
 
 import { getCalendarTodoStore } from './calendarTodoStore';
 
-export interface DayTodoRows {
+interface DayTodoRows {
   rows: TreeRow[];
   progress: Progress;
   expandedIds: ReadonlySet<string>;

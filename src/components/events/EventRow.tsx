@@ -29,6 +29,9 @@ const STRIPE_HEIGHT = 32;
 const RECORD_STRIPE_SEGMENT_COUNT = 4;
 /** From this system font scale on, the times and the cost leave no room for a title between them. */
 const STACKED_FONT_SCALE = 1.4;
+/** A cost that takes more of the window's width than this moves below the title. */
+const MAX_COST_WIDTH_FRACTION = 0.27;
+const COST_CHARACTER_WIDTH = 9;
 
 function formatRecordLabel(event: VisibleEvent): string | null {
   if (event.role !== 'tracked') return null;
@@ -72,11 +75,14 @@ export function EventRow({ event, date, onPress }: EventRowProps): ReactNode {
   const { rowMinHeight, rowPadding, rowText } = useDensityTokens();
   const formatters = useFormatters();
   const cost = getEventCost(event, useDisplayedRate());
-  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
+  const { width, fontScale } = useWindowDimensions();
 
   const { times, continuation } = getEventDayLabels(event, date, formatters);
   const timeText = times ? `${times.start} – ${times.end}` : 'All day';
   const costText = cost === null ? null : formatters.formatMoney(cost);
+  const costWidth = (costText?.length ?? 0) * COST_CHARACTER_WIDTH * fontScale;
+  const isStacked = fontScale >= STACKED_FONT_SCALE;
+  const isCostBelow = isStacked || costWidth > width * MAX_COST_WIDTH_FRACTION;
   const details = [formatRecordLabel(event), continuation, event.location.trim()].filter(Boolean);
   const subtitle = (isStacked ? [timeText, ...details] : details).join(' · ');
   const costLabel = costText && (
@@ -102,9 +108,9 @@ export function EventRow({ event, date, onPress }: EventRowProps): ReactNode {
             {subtitle}
           </AppText>
         ) : null}
-        {isStacked && costLabel}
+        {isCostBelow && costLabel}
       </View>
-      {!isStacked && costLabel}
+      {!isCostBelow && costLabel}
     </PressTarget>
   );
 }

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { PressTarget } from '@/components/ui/PressTarget';
 import { createThemedStyles } from '@/components/ui/theme';
-import { radii } from '@/constants/tokens';
+import { BORDER_WIDTH, radii } from '@/constants/tokens';
 import type { LocalDate } from '@/domain/localDate';
 import { useAppContext } from '@/state/appContext';
 import { getCalendarViewStore, useCalendarViewActions } from '@/state/calendarView';
@@ -30,15 +31,22 @@ export function DayCell({ date, label, isHighlighted, onPress, children }: DayCe
       accessibilityActions={CELL_ACTIONS}
       onAccessibilityAction={() => goToDate(date, 'day')}
       onPress={() => onPress(date)}
-      style={[styles.cell, isHighlighted && styles.highlighted, isSelected && styles.selected]}
+      style={[styles.cell, isHighlighted && styles.highlighted]}
     >
+      {isSelected && <View style={styles.selection} />}
       {children}
     </PressTarget>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  cell: { flex: 1, borderRadius: radii.sm },
+  cell: { flex: 1, borderRadius: radii.xs },
   highlighted: { backgroundColor: colors.todayTint },
-  selected: { backgroundColor: colors.inset },
+  selection: {
+    ...StyleSheet.absoluteFill,
+    borderRadius: radii.xs,
+    borderWidth: BORDER_WIDTH,
+    borderColor: colors.mutedText,
+    backgroundColor: colors.inset,
+  },
 }));

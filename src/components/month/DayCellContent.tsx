@@ -17,6 +17,8 @@ interface DayCellContentProps {
   isMuted: boolean;
 }
 
+/** A longer number would overlap the centered date, so it stands beside the date instead. */
+const MAX_CORNER_COUNT = 9;
 const MAX_DOT_COUNT = 4;
 const DOT_SIZE = 6;
 const STRIPE_WIDTH = 2;
@@ -40,7 +42,12 @@ export function DayCellContent({ day, metrics, isHighlighted, isMuted }: DayCell
       <View style={styles.dateRow}>
         <DayNumber date={day.date} isHighlighted={isHighlighted} isMuted={isMuted} isSmall />
         {!hasDots && day.hiddenCount > 0 && (
-          <AppText variant="grid" tone="mutedText" isScaleCapped style={styles.hiddenCount}>
+          <AppText
+            variant="grid"
+            tone="mutedText"
+            isScaleCapped
+            style={day.hiddenCount <= MAX_CORNER_COUNT && styles.cornerCount}
+          >
             {`+${day.hiddenCount}`}
           </AppText>
         )}
@@ -70,7 +77,7 @@ export function DayCellContent({ day, metrics, isHighlighted, isMuted }: DayCell
 
 const styles = StyleSheet.create({
   dateRow: { height: DATE_HEIGHT, flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
-  hiddenCount: { position: 'absolute', top: spacing.xxs, right: 0 },
+  cornerCount: { position: 'absolute', top: spacing.xxs, right: spacing.xxs },
   title: {
     position: 'absolute',
     left: spacing.xxs,

@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { createThemedStyles } from '@/components/ui/theme';
 import { BORDER_WIDTH, spacing } from '@/constants/tokens';
 import { createDateRange, isDateInRange, type DateRange, type LocalDate } from '@/domain/localDate';
-import { layoutMonthWeek, type MonthDayLayout } from '@/domain/monthWeekLayout';
+import { layoutMonthWeek, type MonthDayLayout, type MonthWeekLayout } from '@/domain/monthWeekLayout';
 import { getWeekNumber } from '@/domain/periodKey';
 import { formatCount } from '@/domain/text';
 import { DAYS_PER_WEEK } from '@/domain/time';
@@ -31,6 +31,12 @@ function toWeekPercent(dayCount: number): DimensionValue {
   return `${(dayCount / DAYS_PER_WEEK) * 100}%`;
 }
 
+function useWeekLayout(firstDate: LocalDate, lineCount: number): MonthWeekLayout {
+  const range = createDateRange(firstDate, DAYS_PER_WEEK);
+  const { events } = useVisibleEvents(range);
+  return layoutMonthWeek(events, range, lineCount);
+}
+
 function WeekNumber({ date }: { date: LocalDate }): ReactNode {
   const styles = useStyles();
   const weekNumber = getWeekNumber(date, useSetting('firstWeekday'));
@@ -49,9 +55,7 @@ export function MonthWeek({ firstDate, totalRange, metrics, onDayPress }: MonthW
   const highlightToday = useSetting('highlightToday');
   const showWeekNumbers = useSetting('showWeekNumbers');
   const { formatLongWeekdayDate } = useFormatters();
-  const range = createDateRange(firstDate, DAYS_PER_WEEK);
-  const { events } = useVisibleEvents(range);
-  const { bars, days } = layoutMonthWeek(events, range, metrics.lineCount);
+  const { bars, days } = useWeekLayout(firstDate, metrics.lineCount);
 
   function describeDay({ date, events: dayEvents }: MonthDayLayout): string {
     const eventCount = dayEvents.length > 0 && formatCount(dayEvents.length, 'event');

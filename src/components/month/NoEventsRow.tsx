@@ -6,43 +6,34 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import { LoadingSkeleton } from '@/components/ui/LoadingSkeleton';
 import { spacing } from '@/constants/tokens';
-import { useAppContext } from '@/state/appContext';
-import { refreshCalendarData, useCalendarAccess } from '@/state/calendarAccess';
+import { useCalendarAccess } from '@/state/calendarAccess';
 import { useDensityTokens } from '@/state/display';
 import type { VisibleEvents } from '@/state/visibleEvents';
 
 /** Stands in for the events of a date while they load, when they cannot be read and when there are none. */
 export function NoEventsRow({ isLoading, isError }: Pick<VisibleEvents, 'isLoading' | 'isError'>): ReactNode {
-  const context = useAppContext();
   const navigation = useNavigation();
-  const { permission } = useCalendarAccess();
+  const hasAccess = useCalendarAccess().permission === 'granted';
   const { rowMinHeight } = useDensityTokens();
+  // The banner above the grid offers the way on from a failed read and from denied access.
+  const emptyMessage = hasAccess ? 'Nothing planned' : 'Events need calendar access';
 
-  function getContent(): { message: string; action?: { label: string; onPress: () => void } } {
-    if (isError) {
-      const action = { label: 'Try again', onPress: () => void refreshCalendarData(context) };
-      return { message: 'Couldn’t load events', action };
-    }
-    if (permission !== 'granted') return { message: 'Events show here once calendar access is on' };
-    const action = {
-      label: 'Plan something',
-      onPress: () => navigation.navigate('EventEditor', { draft: {} }),
-    };
-    return { message: 'Nothing planned', action };
-  }
-
-  const { message, action } = getContent();
   return (
     <View style={[styles.row, { minHeight: rowMinHeight }]}>
       {isLoading ? (
         <LoadingSkeleton height={rowMinHeight - spacing.lg} />
       ) : (
-        <>
-          <AppText variant="callout" weight="regular" tone="mutedText" style={styles.message}>
-            {message}
-          </AppText>
-          {action && <ActionButton {...action} variant="secondary" isCompact />}
-        </>
+        <AppText variant="callout" weight="regular" tone="mutedText" style={styles.message}>
+          {isError ? 'This day’s events couldn’t be read' : emptyMessage}
+        </AppText>
+      )}
+      {hasAccess && !isLoading && !isError && (
+        <ActionButton
+          label="Plan something"
+          variant="secondary"
+          isCompact
+          onPress={() => navigation.navigate('EventEditor', { draft: {} })}
+        />
       )}
     </View>
   );
@@ -50,5 +41,5 @@ export function NoEventsRow({ isLoading, isError }: Pick<VisibleEvents, 'isLoadi
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.lg },
-  message: { flex: 1 },
+  message: { flexShrink: 1 },
 });
