@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 
 import { CalendarSection } from '@/components/insights/CalendarSection';
 import { EventReadBanner } from '@/components/insights/EventReadBanner';
@@ -41,7 +41,9 @@ export function InsightsScreen(): ReactNode {
   const habitCompletion = useHabitCompletion(period.range);
 
   const isUnavailable = scan.isError || (!access.isLoading && access.permission !== 'granted');
-  const insights = isUnavailable ? undefined : scan.result;
+  // Deferring makes the render of the chart and the sections interruptible.
+  const deferredInsights = useDeferredValue(scan.result);
+  const insights = isUnavailable ? undefined : deferredInsights;
   const isLoading = !isUnavailable && !insights;
   const todayButton = !isDateInRange(today, period.range) && (
     <HeaderTextButton label="Today" onPress={() => setDate(today)} />

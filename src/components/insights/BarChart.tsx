@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { PressTarget } from '@/components/ui/PressTarget';
 import { createThemedStyles, useColors } from '@/components/ui/theme';
-import { getEventPalette } from '@/constants/eventColors';
 import { BORDER_WIDTH, radii, spacing, textVariants } from '@/constants/tokens';
 import { formatAxisLabel, formatBarName } from '@/domain/insights/insightLabels';
 import type { InsightScope } from '@/domain/insights/period';
@@ -13,6 +12,7 @@ import { isDateInRange } from '@/domain/localDate';
 import { useToday } from '@/state/clock';
 import { useFormatters } from '@/state/display';
 
+import { getSegmentColor } from './segmentColor';
 import { useCardTextFit } from './useCardTextFit';
 import { useTotalFormat } from './useTotalFormat';
 
@@ -51,8 +51,8 @@ function BarStack({
     >
       {bar.segments.map(({ calendar, total }) => (
         <View
-          key={calendar.id}
-          style={{ flex: total.minutes, backgroundColor: getEventPalette(calendar.color, colors).solid }}
+          key={calendar?.id ?? 'other'}
+          style={{ flex: total.minutes, backgroundColor: getSegmentColor(calendar, colors) }}
         />
       ))}
     </View>

@@ -4,15 +4,16 @@ import { View } from 'react-native';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { ListGroup } from '@/components/ui/Surface';
 import { useColors } from '@/components/ui/theme';
-import { getEventPalette } from '@/constants/eventColors';
-import type { PeriodInsights } from '@/domain/insights/periodInsights';
+import { MAX_COLORED_CALENDAR_COUNT, type PeriodInsights } from '@/domain/insights/periodInsights';
 
 import { FigureLine } from './FigureLine';
 import { rowStyles } from './rowStyles';
+import { getSegmentColor } from './segmentColor';
 import { ShareBar } from './ShareBar';
 import { TotalFigures } from './TotalFigures';
 import { useTotalFormat } from './useTotalFormat';
 
+/** The totals by calendar, which are also the legend of the chart. */
 export function CalendarSection({ insights }: { insights: PeriodInsights }): ReactNode {
   const colors = useColors();
   const { describeTotal } = useTotalFormat();
@@ -21,7 +22,7 @@ export function CalendarSection({ insights }: { insights: PeriodInsights }): Rea
     <>
       <SectionTitle title="By calendar" />
       <ListGroup>
-        {insights.calendarTotals.map(({ calendar, total }) => (
+        {insights.calendarTotals.map(({ calendar, total }, index) => (
           <View
             key={calendar.id}
             accessible
@@ -33,7 +34,7 @@ export function CalendarSection({ insights }: { insights: PeriodInsights }): Rea
             </FigureLine>
             <ShareBar
               share={total.minutes / insights.planned.minutes}
-              color={getEventPalette(calendar.color, colors).solid}
+              color={getSegmentColor(index < MAX_COLORED_CALENDAR_COUNT ? calendar : null, colors)}
             />
           </View>
         ))}

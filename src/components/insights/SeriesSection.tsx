@@ -15,7 +15,7 @@ import { formatCount } from '@/domain/text';
 import { calculateTotals } from '@/domain/totals';
 import { useNowMs } from '@/state/clock';
 import { useDisplayedRate, useFormatters } from '@/state/display';
-import { useRecurrence } from '@/state/insights/recurrence';
+import { useEventDetails } from '@/state/events/eventDetails';
 
 import { FigureLine } from './FigureLine';
 import { rowStyles } from './rowStyles';
@@ -24,7 +24,7 @@ import { useTotalFormat } from './useTotalFormat';
 
 function SeriesRow({ series, scope }: { series: SeriesTotal; scope: InsightScope }): ReactNode {
   const event = findNextOrLastOccurrence(series.occurrences, useNowMs());
-  const recurrence = useRecurrence(getOccurrenceReference(event));
+  const recurrence = useEventDetails(getOccurrenceReference(event)).details?.recurrence;
   const rate = useDisplayedRate();
   const openEvent = useOpenEvent();
   const { formatDate } = useFormatters();

@@ -9,12 +9,11 @@ interface HighlightedTextProps {
   terms: readonly string[];
   variant: TextVariant;
   tone: ColorTone;
-  lineCount: number;
 }
 
-export function HighlightedText({ text, terms, variant, tone, lineCount }: HighlightedTextProps): ReactNode {
+export function HighlightedText({ text, terms, variant, tone }: HighlightedTextProps): ReactNode {
   return (
-    <AppText variant={variant} weight="regular" tone={tone} numberOfLines={lineCount}>
+    <AppText variant={variant} weight="regular" tone={tone} numberOfLines={2}>
       {splitByMatches(text, terms).map((segment, index) =>
         segment.isMatch ? (
           <AppText key={index} variant={variant} weight="bold">

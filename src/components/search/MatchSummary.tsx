@@ -9,7 +9,7 @@ import { Surface } from '@/components/ui/Surface';
 import { spacing, textVariants } from '@/constants/tokens';
 import type { MatchTotals } from '@/domain/search/eventSearch';
 import { formatCount } from '@/domain/text';
-import { formatDuration } from '@/domain/timeFormat';
+import { formatShortDuration } from '@/domain/timeFormat';
 
 export function MatchSummarySkeleton(): ReactNode {
   return (
@@ -18,39 +18,43 @@ export function MatchSummarySkeleton(): ReactNode {
         Searching events…
       </AppText>
       <LoadingSkeleton height={textVariants.display.lineHeight} width="55%" />
-      <LoadingSkeleton height={textVariants.label.lineHeight} width="80%" />
+      <LoadingSkeleton height={textVariants.label.lineHeight + textVariants.callout.lineHeight} width="80%" />
     </Surface>
   );
 }
 
-/** What all matching occurrences add up to. Tracked records stay apart from the plan. */
+function Detail({ label, value }: { label: string; value: string }): ReactNode {
+  return (
+    <View accessible aria-label={`${label}, ${value}`}>
+      <AppText variant="label" weight="regular" tone="mutedText">
+        {label}
+      </AppText>
+      <AppText variant="callout" weight="semibold">
+        {value}
+      </AppText>
+    </View>
+  );
+}
+
+/** What all matching occurrences add up to. Tracked records stay apart, and lead only where there is no plan. */
 export function MatchSummary({ totals }: { totals: MatchTotals }): ReactNode {
   const { occurrenceCount, planned, past, upcoming, tracked } = totals;
-  const { showsCost, formatFigure } = useTotalFormat();
-  if (planned.minutes === 0 && tracked.minutes === 0) return null;
-
+  const { showsCost, formatFigure, formatShortFigure } = useTotalFormat();
   const hasPlan = planned.minutes > 0;
-  const mainTotal = hasPlan ? planned : tracked;
-  const mainName = hasPlan ? 'planned' : 'tracked';
-  const notes = [
-    showsCost && `${formatDuration(mainTotal.minutes)} ${mainName}`,
-    past.minutes > 0 && upcoming.minutes > 0 && `${formatFigure(past)} so far`,
-    past.minutes > 0 && upcoming.minutes > 0 && `${formatFigure(upcoming)} ahead`,
-    tracked.minutes > 0 && (hasPlan || !showsCost) && `${formatDuration(tracked.minutes)} tracked`,
-  ].filter((note) => note !== false);
+  const hasRecords = tracked.minutes > 0;
+  if (!hasPlan && !hasRecords) return null;
 
   return (
-    <Surface isPadded accessible style={styles.card}>
+    <Surface isPadded style={styles.card}>
       <AppText variant="overline" tone="mutedText">
         {formatCount(occurrenceCount, 'matching event')}
       </AppText>
-      <HeadlineFigure text={formatFigure(mainTotal)} />
-      <View style={styles.notes}>
-        {notes.map((note) => (
-          <AppText key={note} variant="label" weight="regular" tone="mutedText">
-            {note}
-          </AppText>
-        ))}
+      <HeadlineFigure text={formatFigure(hasPlan ? planned : tracked)} />
+      <View style={styles.details}>
+        {hasPlan && showsCost && <Detail label="Planned" value={formatShortDuration(planned.minutes)} />}
+        {past.minutes > 0 && <Detail label="So far" value={formatShortFigure(past)} />}
+        {upcoming.minutes > 0 && <Detail label="Ahead" value={formatShortFigure(upcoming)} />}
+        {hasRecords && <Detail label="Tracked" value={formatShortDuration(tracked.minutes)} />}
       </View>
     </Surface>
   );
@@ -58,5 +62,5 @@ export function MatchSummary({ totals }: { totals: MatchTotals }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs },
-  notes: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl, rowGap: spacing.sm },
 });

@@ -23,8 +23,8 @@ interface ResultRowProps {
   onPress: () => void;
 }
 
-/** The figure moves to its own line when the text would be narrower than this. */
-const MIN_TEXT_WIDTH = 130;
+/** The figure moves to its own line when the title would be narrower than this. */
+const MIN_TITLE_WIDTH = 110;
 
 export function ResultRow(props: ResultRowProps): ReactNode {
   const { icon, iconColor, title, subtitle, details = '', figure, terms, onPress } = props;
@@ -38,22 +38,20 @@ export function ResultRow(props: ResultRowProps): ReactNode {
     >
       <Icon name={icon} tone="mutedText" color={iconColor} />
       <View style={styles.content}>
-        <View style={styles.text}>
-          <HighlightedText text={title} terms={terms} variant={rowText} tone="text" lineCount={2} />
-          {subtitle ? (
-            <AppText variant="label" weight="regular" tone="mutedText">
-              {subtitle}
+        <View style={styles.titleLine}>
+          <View style={styles.title}>
+            <HighlightedText text={title} terms={terms} variant={rowText} tone="text" />
+          </View>
+          {figure && (
+            <AppText variant="callout" weight="semibold" tone={figure.tone} isTabular>
+              {figure.text}
             </AppText>
-          ) : null}
-          {excerpt ? (
-            <HighlightedText text={excerpt} terms={terms} variant="label" tone="mutedText" lineCount={2} />
-          ) : null}
+          )}
         </View>
-        {figure && (
-          <AppText variant="callout" weight="semibold" tone={figure.tone} isTabular>
-            {figure.text}
-          </AppText>
-        )}
+        <AppText variant="label" weight="regular" tone="mutedText" numberOfLines={2}>
+          {subtitle}
+        </AppText>
+        {excerpt ? <HighlightedText text={excerpt} terms={terms} variant="label" tone="mutedText" /> : null}
       </View>
     </PressTarget>
   );
@@ -61,6 +59,7 @@ export function ResultRow(props: ResultRowProps): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.lg },
-  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH },
+  content: { flex: 1 },
+  titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.md },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TITLE_WIDTH },
 });

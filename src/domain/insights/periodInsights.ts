@@ -12,12 +12,18 @@ export interface CalendarTotal {
   total: Total;
 }
 
+export interface BarSegment {
+  /** Null for the calendars after the first `MAX_COLORED_CALENDAR_COUNT`, which share one segment. */
+  calendar: DeviceCalendar | null;
+  total: Total;
+}
+
 /** The planned time of one day or, in a year, of one month. */
 export interface ChartBar {
   range: DateRange;
   total: Total;
   /** In the order of `PeriodInsights.calendarTotals`, without the calendars that add nothing. */
-  segments: CalendarTotal[];
+  segments: BarSegment[];
 }
 
 export interface SeriesTotal {
@@ -46,6 +52,8 @@ interface InsightsInput {
   calendars: readonly DeviceCalendar[];
 }
 
+/** More colors than this make a bar unreadable. */
+export const MAX_COLORED_CALENDAR_COUNT = 6;
 const MAX_SERIES_COUNT = 5;
 
 function compareLargestFirst(left: { total: Total }, right: { total: Total }): number {
@@ -67,12 +75,21 @@ function sumByCalendar(
   });
 }
 
+function createSegments(
+  calendarDays: readonly CalendarDayTotal[],
+  calendars: DeviceCalendar[],
+): BarSegment[] {
+  const segments = sumByCalendar(calendarDays, calendars.slice(0, MAX_COLORED_CALENDAR_COUNT));
+  const otherTotal = sumParts(sumByCalendar(calendarDays, calendars.slice(MAX_COLORED_CALENDAR_COUNT)));
+  return otherTotal.minutes > 0 ? [...segments, { calendar: null, total: otherTotal }] : segments;
+}
+
 function createDayBars({ days, calendarDays }: MonthSummary, calendars: DeviceCalendar[]): ChartBar[] {
   const calendarDaysByDate = groupBy(calendarDays, ({ date }) => date);
   return days.map(({ date, planned }) => ({
     range: { firstDate: date, lastDate: date },
     total: planned,
-    segments: sumByCalendar(calendarDaysByDate.get(date) ?? [], calendars),
+    segments: createSegments(calendarDaysByDate.get(date) ?? [], calendars),
   }));
 }
 
@@ -80,7 +97,7 @@ function createMonthBar({ days, calendarDays }: MonthSummary, calendars: DeviceC
   return {
     range: getMonthRange((days[0] as DayTotals).date),
     total: sumTotals(days.map(({ planned }) => planned)),
-    segments: sumByCalendar(calendarDays, calendars),
+    segments: createSegments(calendarDays, calendars),
   };
 }
 
