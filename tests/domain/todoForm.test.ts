@@ -90,15 +90,20 @@ describe('findNextFreeHour at 11:20', () => {
   });
 
   test.each([
-    ['an empty today', TODAY, 12, () => []],
-    ['another date', '2027-01-14', 9, () => []],
-    ['a day with an event until 13:30', TODAY, 14, () => [buildEvent(720, 810)]],
-    ['a day with an event that ends at 12:00', TODAY, 12, () => [buildEvent(660, 720)]],
-    ['a day with an all-day event', TODAY, 12, () => [{ isAllDay: true, firstDate: TODAY, lastDate: TODAY }]],
-    ['a full day', TODAY, 12, () => [buildEvent(0, 1440)]],
-  ])('on %s (%s) it starts at hour %i', (_, date, expectedHour, listEvents) => {
-    const timing = findNextFreeHour(listEvents(), date, toInstantMs(TODAY, 680));
+    ['an empty today', 12, () => []],
+    ['a day with an event until 13:30', 14, () => [buildEvent(720, 810)]],
+    ['a day with an event that ends at 12:00', 12, () => [buildEvent(660, 720)]],
+    ['a day with an all-day event', 12, () => [{ isAllDay: true, firstDate: TODAY, lastDate: TODAY }]],
+    ['a full day', 12, () => [buildEvent(0, 1440)]],
+  ])('on %s it starts at hour %i', (_, expectedHour, listEvents) => {
+    const timing = findNextFreeHour(listEvents(), TODAY, toInstantMs(TODAY, 680));
 
     expect(new Date(timing.startMs).getHours()).toBe(expectedHour);
+  });
+
+  test('on another date it starts at 09:00', () => {
+    const timing = findNextFreeHour([], '2027-01-14', toInstantMs(TODAY, 680));
+
+    expect(timing.startMs).toBe(Date.parse('2027-01-14T09:00'));
   });
 });

@@ -1,3 +1,4 @@
+import { createDateRange, listDates } from '@/domain/localDate';
 import { getDayTodos } from '@/domain/todos/dayTodos';
 import { findDropIndex, getRowShift } from '@/domain/todos/rowReorder';
 import { applyTodoChange } from '@/domain/todos/todoChange';
@@ -21,16 +22,23 @@ function buildList(todos, options = {}) {
 
 describe('the todos of a day', () => {
   test.each([
-    ['due today', { dueDate: TODAY }, TODAY, true],
-    ['overdue', { dueDate: '2027-01-10' }, TODAY, true],
-    ['overdue', { dueDate: '2027-01-10' }, '2027-01-12', false],
-    ['overdue', { dueDate: '2027-01-10' }, '2027-01-14', false],
-    ['checked late', { dueDate: '2027-01-10', completedDate: '2027-01-12' }, '2027-01-12', true],
-    ['checked late', { dueDate: '2027-01-10', completedDate: '2027-01-12' }, TODAY, false],
-    ['due tomorrow', { dueDate: '2027-01-14' }, TODAY, false],
-    ['undated', {}, TODAY, false],
-  ])('a one-time todo that is %s (%j), on %s: listed is %s', (_, fields, date, expected) => {
-    expect(getDayTodos([buildTodo('call', fields)], date, TODAY).todos.length > 0).toBe(expected);
+    ['a todo on its due date', { dueDate: TODAY }, [TODAY]],
+    ['an overdue todo on its due date and today', { dueDate: '2027-01-10' }, ['2027-01-10', TODAY]],
+    [
+      'a late todo on its due date and the date of its check',
+      { dueDate: '2027-01-10', completedDate: '2027-01-12' },
+      ['2027-01-10', '2027-01-12'],
+    ],
+    ['a future todo on its due date', { dueDate: '2027-01-14' }, ['2027-01-14']],
+    ['no undated todo', {}, []],
+  ])('include %s', (_, fields, expectedDates) => {
+    const todos = [buildTodo('call', fields)];
+
+    const dates = listDates(createDateRange('2027-01-09', 7)).filter(
+      (date) => getDayTodos(todos, date, TODAY).todos.length > 0,
+    );
+
+    expect(dates).toEqual(expectedDates);
   });
 
   test('only the habits that are due are listed', () => {

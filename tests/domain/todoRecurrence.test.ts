@@ -69,16 +69,16 @@ describe('isDueOnDate', () => {
   });
 
   test.each([
-    ['monthEnd', '2026-01-31', '2026-02-28', true],
-    ['monthEnd', '2026-01-31', '2026-02-27', false],
-    ['monthEnd', '2026-01-31', '2028-02-28', false],
-    ['monthEnd', '2026-01-10', '2026-01-31', true],
-    ['yearly', '2024-02-29', '2027-02-28', true],
-    ['yearly', '2024-02-29', '2027-03-01', false],
-    ['yearly', '2024-02-29', '2028-02-28', false],
-    ['yearly', '2024-02-29', '2028-02-29', true],
-  ])('a %s todo from %s, on %s: due is %s', (type, startDate, date, expected) => {
-    expect(isDueOnDate(buildRecurrence({ type, startDate }), date)).toBe(expected);
+    { type: 'monthEnd', startDate: '2026-01-31', date: '2026-02-28', isDue: true },
+    { type: 'monthEnd', startDate: '2026-01-31', date: '2026-02-27', isDue: false },
+    { type: 'monthEnd', startDate: '2026-01-31', date: '2028-02-28', isDue: false },
+    { type: 'monthEnd', startDate: '2026-01-10', date: '2026-01-31', isDue: true },
+    { type: 'yearly', startDate: '2024-02-29', date: '2027-02-28', isDue: true },
+    { type: 'yearly', startDate: '2024-02-29', date: '2027-03-01', isDue: false },
+    { type: 'yearly', startDate: '2024-02-29', date: '2028-02-28', isDue: false },
+    { type: 'yearly', startDate: '2024-02-29', date: '2028-02-29', isDue: true },
+  ])('a $type todo from $startDate, on $date: due is $isDue', ({ type, startDate, date, isDue }) => {
+    expect(isDueOnDate(buildRecurrence({ type, startDate }), date)).toBe(isDue);
   });
 
   test('nothing is due before its start date', () => {

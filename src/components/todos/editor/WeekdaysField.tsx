@@ -41,6 +41,6 @@ export function WeekdaysField({ control }: TodoFieldProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  field: { padding: spacing.md, gap: spacing.sm },
+  field: { paddingHorizontal: spacing.sm, paddingVertical: spacing.md, gap: spacing.sm },
   chips: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: spacing.sm },
 });
