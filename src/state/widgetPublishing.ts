@@ -21,20 +21,33 @@ function startWidgetPublishing(context: AppContextValue): () => void {
     DEBOUNCE_DELAY_MS,
   );
 
+  let isInBackground = false;
+
+  /** Timers stop in the background, which is when the widgets come into view. */
+  function flushInBackground(): void {
+    if (isInBackground) flush();
+  }
+
+  function requestPublish(): void {
+    schedule();
+    // Deferred, because on a return to the foreground the stores change before `isInBackground` does.
+    void Promise.resolve().then(flushInBackground);
+  }
+
   const unsubscribeFunctions = [
     // The revision also increases on every return to the foreground.
-    getCalendarRevisionStore(context).subscribe(schedule),
-    getOverlayStore(context).subscribe(schedule),
-    getGoalThemeStore(context).subscribe(schedule),
+    getCalendarRevisionStore(context).subscribe(requestPublish),
+    getOverlayStore(context).subscribe(requestPublish),
+    getGoalThemeStore(context).subscribe(requestPublish),
     getSettingsStore(context).subscribe(({ settings }, previous) => {
-      if (WIDGET_SETTING_KEYS.some((key) => settings[key] !== previous.settings[key])) schedule();
+      if (WIDGET_SETTING_KEYS.some((key) => settings[key] !== previous.settings[key])) requestPublish();
     }),
     getClockStore(context).subscribe(({ today, locale }, previous) => {
-      if (today !== previous.today || locale !== previous.locale) schedule();
+      if (today !== previous.today || locale !== previous.locale) requestPublish();
     }),
     context.services.lifecycle.subscribeToForeground((isForeground) => {
-      // Timers stop in the background, which is when the widgets come into view.
-      if (!isForeground) flush();
+      isInBackground = !isForeground;
+      flushInBackground();
     }),
   ];
   schedule();

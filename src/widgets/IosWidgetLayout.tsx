@@ -38,6 +38,7 @@ import type {
   WidgetList,
   WidgetPalettes,
   WidgetSegment,
+  WidgetWeek,
 } from '@/domain/widgets/widgetSnapshot';
 
 export type IosWidgetEntry = WidgetFrame & { palettes: WidgetPalettes };
@@ -225,6 +226,20 @@ export function IosWidgetLayout(
     );
   }
 
+  function renderWeek(week: WidgetWeek): ReactElement {
+    return (
+      <VStack spacing={1}>
+        <Rectangle modifiers={[foregroundStyle(colors.gridLine), fillOpacity, frame({ height: 0.5 })]} />
+        <ZStack alignment="top">
+          <VStack spacing={1} modifiers={[padding({ top: DAY_LABEL_SIZE + 1 }), accessibilityHidden()]}>
+            {week.lines.map(renderLine)}
+          </VStack>
+          <HStack spacing={0}>{week.days.map(renderDay)}</HStack>
+        </ZStack>
+      </VStack>
+    );
+  }
+
   function renderGrid(grid: WidgetGrid): ReactElement {
     return (
       <VStack spacing={1}>
@@ -235,15 +250,7 @@ export function IosWidgetLayout(
             </Text>
           ))}
         </HStack>
-        {grid.weeks.flatMap((week) => [
-          <Rectangle modifiers={[foregroundStyle(colors.gridLine), fillOpacity, frame({ height: 0.5 })]} />,
-          <ZStack alignment="top">
-            <VStack spacing={1} modifiers={[padding({ top: DAY_LABEL_SIZE + 1 }), accessibilityHidden()]}>
-              {week.lines.map(renderLine)}
-            </VStack>
-            <HStack spacing={0}>{week.days.map(renderDay)}</HStack>
-          </ZStack>,
-        ])}
+        {grid.weeks.map(renderWeek)}
       </VStack>
     );
   }

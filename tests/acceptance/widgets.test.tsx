@@ -85,6 +85,16 @@ test('leaving the app publishes a pending change at once', async () => {
   expect(listWidgetTitles(widgetPublisher)).toEqual([['Yoga'], ['Yoga'], ['Yoga']]);
 });
 
+test('a change that completes in the background publishes without a timer', async () => {
+  const { widgetPublisher, lifecycle } = await renderPublishedApp();
+  await openCalendarFilters();
+  act(() => lifecycle.foreground.emit(false));
+
+  await press('Work', 'switch');
+
+  expect(listWidgetTitles(widgetPublisher)).toEqual([['Yoga'], ['Yoga'], ['Yoga']]);
+});
+
 test('an event added in another app appears after a return to the foreground', async () => {
   const standIns = await renderPublishedApp({ events: [] });
   standIns.calendarStore.state.events.push(REVIEW);
