@@ -11,7 +11,7 @@ export interface MoneyFormatter {
 const numberFormats = new Map<string, Intl.NumberFormat>();
 
 /** Constructing an `Intl.NumberFormat` is slow on Hermes, so each one is kept. */
-export function getCurrencyFormat(
+function getCurrencyFormat(
   languageTag: string,
   currency: CurrencyCode,
   fractionDigits: number,

@@ -7,6 +7,7 @@ import { CalendarsItem } from '@/components/settings/CalendarsItem';
 import { CostSettingsCard } from '@/components/settings/CostSettingsCard';
 import { DefaultReminderItem } from '@/components/settings/DefaultReminderItem';
 import { OrientationItem } from '@/components/settings/OrientationItem';
+import { ValueItem } from '@/components/settings/ValueItem';
 import { ListItem } from '@/components/ui/ListItem';
 import { NotificationBanner } from '@/components/ui/NotificationBanner';
 import { RootHeader } from '@/components/ui/ScreenHeader';
@@ -46,13 +47,13 @@ export function SettingsScreen(): ReactNode {
       <SectionTitle title="Display" />
       <ListGroup>
         <OrientationItem />
-        <ListItem
+        <ValueItem
           icon="time-outline"
           title="Date and time"
           value={formatDate(today)}
           onPress={() => navigation.navigate('DateTimeSettings')}
         />
-        <ListItem
+        <ValueItem
           icon="color-palette-outline"
           title="Appearance"
           value={APPEARANCE_OPTIONS.find((option) => option.value === appearance)?.label}

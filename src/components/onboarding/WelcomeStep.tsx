@@ -1,19 +1,25 @@
 import type { ReactNode } from 'react';
-import { Image, StyleSheet } from 'react-native';
+import { Image, View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
-import { radii } from '@/constants/tokens';
+import { createThemedStyles } from '@/components/ui/theme';
+import { BORDER_WIDTH, radii } from '@/constants/tokens';
 
 import { FeatureItem } from './FeatureItem';
 import { OnboardingStep } from './OnboardingStep';
 
-const APP_ICON_SIZE = 72;
+const APP_ICON_SIZE = 70;
 
 export function WelcomeStep({ onContinue }: { onContinue: () => void }): ReactNode {
+  const styles = useStyles();
   return (
     <OnboardingStep
       stepIndex={0}
-      illustration={<Image aria-hidden source={require('../../../assets/icon.png')} style={styles.appIcon} />}
+      illustration={
+        <View aria-hidden style={styles.iconFrame}>
+          <Image source={require('../../../assets/icon.png')} style={styles.icon} />
+        </View>
+      }
       title="Spend your hours on what matters"
       message="Hourworth keeps your calendar, habits and goals together. No account, no ads."
       footer={<ActionButton label="Get started" onPress={onContinue} />}
@@ -37,6 +43,13 @@ export function WelcomeStep({ onContinue }: { onContinue: () => void }): ReactNo
   );
 }
 
-const styles = StyleSheet.create({
-  appIcon: { width: APP_ICON_SIZE, height: APP_ICON_SIZE, borderRadius: radii.lg },
-});
+const useStyles = createThemedStyles((colors) => ({
+  iconFrame: {
+    alignSelf: 'flex-start',
+    borderRadius: radii.lg,
+    borderWidth: BORDER_WIDTH,
+    borderColor: colors.border,
+    overflow: 'hidden',
+  },
+  icon: { width: APP_ICON_SIZE, height: APP_ICON_SIZE },
+}));

@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 
-import { ListItem } from '@/components/ui/ListItem';
 import { OptionSheet, type SheetOption } from '@/components/ui/OptionSheet';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { ListGroup } from '@/components/ui/Surface';
@@ -10,6 +9,7 @@ import { CALENDAR_ROLES, getCalendarRole, type CalendarRole } from '@/domain/vis
 import { useSetting, useUpdateSettings } from '@/state/settings';
 
 import { CalendarDot } from './CalendarDot';
+import { ValueItem } from './ValueItem';
 
 const ROLE_DESCRIPTIONS: Record<CalendarRole, Omit<SheetOption<CalendarRole>, 'value'>> = {
   planned: {
@@ -38,7 +38,7 @@ function CalendarRoleItem({ calendar }: { calendar: DeviceCalendar }): ReactNode
   const role = getCalendarRole(calendarRoles, calendar.id);
   return (
     <>
-      <ListItem
+      <ValueItem
         title={calendar.title}
         leading={<CalendarDot color={calendar.color} />}
         value={ROLE_DESCRIPTIONS[role].title}

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { ListItem } from '@/components/ui/ListItem';
 import { filterShownCalendars } from '@/domain/visibleEvent';
 import { useCalendarAccess } from '@/state/calendarAccess';
 import { useSetting } from '@/state/settings';
+
+import { ValueItem } from './ValueItem';
 
 function useCalendarSummary(): string | undefined {
   const { permission, calendars } = useCalendarAccess();
@@ -18,7 +19,7 @@ export function CalendarsItem(): ReactNode {
   const navigation = useNavigation();
   const summary = useCalendarSummary();
   return (
-    <ListItem
+    <ValueItem
       icon="layers-outline"
       title="Calendars"
       value={summary}
