@@ -22,10 +22,10 @@ function NewEventEditor({ draft }: { draft: EventDraft }): ReactNode {
 
 function StoredEventEditor({ reference }: { reference: OccurrenceReference }): ReactNode {
   const context = useAppContext();
-  const { details, isError } = useEventDetails(reference);
-  // Only the first read fills the form, so that a later one never replaces the user's input.
+  const { details, isError, isFetching } = useEventDetails(reference);
+  // Only the first current read fills the form, so that a later one never replaces the user's input.
   const [source, setSource] = useState<EditorSource | null>(null);
-  if (details && !source) setSource(createEventSource(context, details));
+  if (details && !isFetching && !source) setSource(createEventSource(context, details));
 
   if (source) return <EventEditor source={source} isMissing={details === null} />;
   return (

@@ -19,18 +19,23 @@ interface EventDetailsResult {
   /** Undefined while it loads, and null when the occurrence does not exist. */
   details: EventDetails | null | undefined;
   isError: boolean;
+  isFetching: boolean;
 }
 
 export function useEventDetails(reference: OccurrenceReference): EventDetailsResult {
   const { services, queryClient } = useAppContext();
-  const { data: details, isError } = useQuery({
+  const {
+    data: details,
+    isError,
+    isFetching,
+  } = useQuery({
     queryKey: [CALENDAR_QUERY_ROOT, 'eventDetails', getOccurrenceKey(reference)],
     queryFn: () => services.calendarStore.getEventDetails(reference),
     // An event that moves away and back must not open with what was cached under its reference in between.
     gcTime: 0,
   });
   const event = details === undefined ? findCachedEvent(queryClient, reference) : details?.event;
-  return { event, details, isError };
+  return { event, details, isError, isFetching };
 }
 
 /** Returns the total of the series' listed occurrences over the next 12 months, or null while it is unknown. */

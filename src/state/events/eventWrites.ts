@@ -25,61 +25,49 @@ interface EventUpdate {
   choice?: ColorChoice;
 }
 
-/** Reads again after a failure too, since its cause can be a change that another app made. */
-async function writeAndRefresh<Result>(
-  context: AppContextValue,
-  write: () => Promise<Result>,
-): Promise<Result> {
-  try {
-    return await write();
-  } finally {
-    void refreshCalendarData(context);
-  }
-}
-
-export function createEvent(
+export async function createEvent(
   context: AppContextValue,
   input: EventInput,
   color: string | null,
-): Promise<void> {
-  return writeAndRefresh(context, async () => {
-    const { eventId } = await context.services.calendarStore.createEvent(input);
-    const { calendarId, title, location, notes, timing, repeatRule } = input;
-    const fields = { calendarId, title, location, notes, url: '', isRecurring: repeatRule !== null };
-    replaceCachedEvent(context.queryClient, null, { id: eventId, seriesId: eventId, ...fields, ...timing });
-    const { updateOverlays } = getOverlayStore(context).getState();
-    updateOverlays((overlays) => setOverlay(overlays, { eventId, start: null }, color));
-  });
+): Promise<CalendarEvent> {
+  const { eventId } = await context.services.calendarStore.createEvent(input);
+  const { calendarId, title, location, notes, timing, repeatRule } = input;
+  const fields = { calendarId, title, location, notes, url: '', isRecurring: repeatRule !== null };
+  const event = { id: eventId, seriesId: eventId, ...fields, ...timing };
+  replaceCachedEvent(context.queryClient, null, event);
+  const { updateOverlays } = getOverlayStore(context).getState();
+  updateOverlays((overlays) => setOverlay(overlays, { eventId, start: null }, color));
+  void refreshCalendarData(context);
+  return event;
 }
 
 /** Resolves to the edited occurrence, whose id and start can both be new. */
-export function updateEvent(
+export async function updateEvent(
   context: AppContextValue,
   event: CalendarEvent,
   { changes, scope, choice }: EventUpdate,
 ): Promise<CalendarEvent> {
-  return writeAndRefresh(context, async () => {
-    const { result: reference, comparison } = await runWithListings(context, event, () =>
-      context.services.calendarStore.updateEvent(getOccurrenceReference(event), changes, scope),
-    );
-    const updatedEvent = applyEventChanges(event, changes, reference.eventId);
-    // A moved occurrence is cached under its old id before the write.
-    replaceCachedEvent(context.queryClient, applyEventChanges(event, changes), null);
-    replaceCachedEvent(context.queryClient, event, updatedEvent);
+  const { result: reference, comparison } = await runWithListings(context, event, () =>
+    context.services.calendarStore.updateEvent(getOccurrenceReference(event), changes, scope),
+  );
+  const updatedEvent = applyEventChanges(event, changes, reference.eventId);
+  // A moved occurrence is cached under its old id before the write.
+  replaceCachedEvent(context.queryClient, applyEventChanges(event, changes), null);
+  replaceCachedEvent(context.queryClient, event, updatedEvent);
 
-    const { updateOverlays } = getOverlayStore(context).getState();
-    updateOverlays((overlays) => {
-      if (scope === 'thisEvent') {
-        const movedOverlays = moveOccurrenceOverlay(overlays, { event, updatedEvent, choice });
-        return comparison
-          ? copyOverlaysToContinuation(movedOverlays, comparison, updatedEvent.id)
-          : movedOverlays;
-      }
-      const movedOverlays = moveFutureOverlays(overlays, { event, updatedEvent, choice });
-      return comparison ? removeOrphanedOverlays(movedOverlays, comparison) : movedOverlays;
-    });
-    return updatedEvent;
+  const { updateOverlays } = getOverlayStore(context).getState();
+  updateOverlays((overlays) => {
+    if (scope === 'thisEvent') {
+      const movedOverlays = moveOccurrenceOverlay(overlays, { event, updatedEvent, choice });
+      return comparison
+        ? copyOverlaysToContinuation(movedOverlays, comparison, updatedEvent.id)
+        : movedOverlays;
+    }
+    const movedOverlays = moveFutureOverlays(overlays, { event, updatedEvent, choice });
+    return comparison ? removeOrphanedOverlays(movedOverlays, comparison) : movedOverlays;
   });
+  void refreshCalendarData(context);
+  return updatedEvent;
 }
 
 /** Changes only the display color, which leaves the device calendar untouched. Returns false on failure. */
@@ -96,28 +84,27 @@ export function recolorEvent(
   );
 }
 
-export function deleteEvent(
+export async function deleteEvent(
   context: AppContextValue,
   event: CalendarEvent,
   scope: WriteScope,
 ): Promise<void> {
-  return writeAndRefresh(context, async () => {
-    const { comparison } = await runWithListings(context, event, () =>
-      context.services.calendarStore.deleteEvent(getOccurrenceReference(event), scope),
-    );
-    replaceCachedEvent(context.queryClient, event, null);
+  const { comparison } = await runWithListings(context, event, () =>
+    context.services.calendarStore.deleteEvent(getOccurrenceReference(event), scope),
+  );
+  replaceCachedEvent(context.queryClient, event, null);
 
-    const { updateOverlays } = getOverlayStore(context).getState();
-    updateOverlays((overlays) => {
-      if (scope === 'thisEvent') {
-        const remainingOverlays = removeOccurrenceOverlay(overlays, event);
-        return comparison ? copyOverlaysToContinuation(remainingOverlays, comparison) : remainingOverlays;
-      }
-      const remainingOverlays =
-        scope === 'allEvents'
-          ? removeEventOverlays(overlays, [event.id, event.seriesId])
-          : removeFutureOverlays(overlays, event);
-      return comparison ? removeOrphanedOverlays(remainingOverlays, comparison) : remainingOverlays;
-    });
+  const { updateOverlays } = getOverlayStore(context).getState();
+  updateOverlays((overlays) => {
+    if (scope === 'thisEvent') {
+      const remainingOverlays = removeOccurrenceOverlay(overlays, event);
+      return comparison ? copyOverlaysToContinuation(remainingOverlays, comparison) : remainingOverlays;
+    }
+    const remainingOverlays =
+      scope === 'allEvents'
+        ? removeEventOverlays(overlays, [event.id, event.seriesId])
+        : removeFutureOverlays(overlays, event);
+    return comparison ? removeOrphanedOverlays(remainingOverlays, comparison) : remainingOverlays;
   });
+  void refreshCalendarData(context);
 }

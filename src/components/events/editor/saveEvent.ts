@@ -48,7 +48,7 @@ function noteTargetCalendar(context: AppContextValue, calendar: DeviceCalendar):
 export async function saveNewEvent(
   context: AppContextValue,
   { source, values, calendar }: Submission,
-): Promise<void> {
+): Promise<CalendarEvent> {
   const { color, ...fields } = toEventFields(values);
   const input = {
     ...fields,
@@ -56,9 +56,10 @@ export async function saveNewEvent(
     notes: values.notes === source.initialValues.notes ? source.originalNotes : values.notes,
     reminderMinutes: isTrackedCalendar(context, calendar.id) ? [] : values.reminderMinutes,
   };
-  await createEvent(context, input, color);
+  const event = await createEvent(context, input, color);
   revealEvent(context, input.timing);
   noteTargetCalendar(context, calendar);
+  return event;
 }
 
 async function chooseUpdateScope(

@@ -9,7 +9,7 @@ import { createEventFormSchema, getChangedFields, type EventFormValues } from '@
 import type { RootStackParams } from '@/navigation/routes';
 import { useAppContext } from '@/state/appContext';
 import { useTargetCalendars } from '@/state/events/targetCalendars';
-import { useShowToast } from '@/state/toast';
+import { getToastStore } from '@/state/toast';
 
 import { useCalendarAction } from '../useCalendarAction';
 import { useScopeSheet, type AskScope } from '../useScopeSheet';
@@ -43,7 +43,7 @@ function updateDetailRoute(navigation: NavigationProp<RootStackParams>, event: C
 export function useEventForm(source: EditorSource, isMissing: boolean): EventForm {
   const context = useAppContext();
   const navigation = useNavigation<NavigationProp<RootStackParams>>();
-  const showToast = useShowToast();
+  const { showToast, hideToast } = getToastStore(context).getState();
   const runAction = useCalendarAction();
   const { askScope, scopeSheet } = useScopeSheet();
   const { calendars, defaultCalendar } = useTargetCalendars('planned');
@@ -76,14 +76,14 @@ export function useEventForm(source: EditorSource, isMissing: boolean): EventFor
 
   async function saveValues(values: EventFormValues): Promise<void> {
     if (!calendar || isSavedRef.current) return;
+    // The message of an earlier attempt must not outlast this one.
+    hideToast();
     const submission = { source, values, calendar };
-    if (storedEvent) {
-      const updatedEvent = await saveEventEdit(context, submission, { event: storedEvent, askScope });
-      if (!updatedEvent) return;
-      updateDetailRoute(navigation, updatedEvent);
-    } else {
-      await saveNewEvent(context, submission);
-    }
+    const savedEvent = storedEvent
+      ? await saveEventEdit(context, submission, { event: storedEvent, askScope })
+      : await saveNewEvent(context, submission);
+    if (!savedEvent) return;
+    if (source.details) updateDetailRoute(navigation, savedEvent);
     isSavedRef.current = true;
     setIsSaved(true);
     context.services.playHaptic('success');
