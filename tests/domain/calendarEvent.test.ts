@@ -15,12 +15,12 @@ const APRIL_6 = createDateRange('2027-04-06', 1);
 
 describe('getEventDateRange', () => {
   test.each([
-    ['ends at midnight', '2027-04-06T22:00', '2027-04-07T00:00', '2027-04-06'],
-    ['ends after midnight', '2027-04-06T22:00', '2027-04-07T00:01', '2027-04-07'],
-    ['has no length, at midnight', '2027-04-06T00:00', '2027-04-06T00:00', '2027-04-06'],
-    ['ends before it starts', '2027-04-06T09:00', '2027-04-05T09:00', '2027-04-06'],
-  ])('finds the last date of an event that %s', (...[, start, end, lastDate]) => {
-    expect(getEventDateRange(buildTiming(start, end))).toEqual({ firstDate: '2027-04-06', lastDate });
+    ['ends at midnight', buildTiming('2027-04-06T22:00', '2027-04-07T00:00'), '2027-04-06'],
+    ['ends after midnight', buildTiming('2027-04-06T22:00', '2027-04-07T00:01'), '2027-04-07'],
+    ['has no length, at midnight', buildTiming('2027-04-06T00:00', '2027-04-06T00:00'), '2027-04-06'],
+    ['ends before it starts', buildTiming('2027-04-06T09:00', '2027-04-05T09:00'), '2027-04-06'],
+  ])('finds the last date of an event that %s', (_, timing, lastDate) => {
+    expect(getEventDateRange(timing)).toEqual({ firstDate: '2027-04-06', lastDate });
   });
 
   test.each(['America/Denver', 'Asia/Seoul'])('in %s, an all-day event keeps its dates', (timeZone) => {

@@ -87,15 +87,18 @@ describe('instants', () => {
   });
 
   test.each([
-    ['America/New_York', '2027-03-14', 540, '2027-03-14T13:00Z'],
-    ['America/New_York', '2027-11-07', 1440, '2027-11-08T05:00Z'],
-    ['Asia/Kolkata', '2027-01-13', 0, '2027-01-12T18:30Z'],
-    ['America/Santiago', '2022-09-11', 0, '2022-09-11T04:00Z'],
-  ])('in %s, %s at minute %i is %s', (timeZone, date, minuteOfDay, expected) => {
-    setTimeZone(timeZone);
+    { timeZone: 'America/New_York', date: '2027-03-14', minuteOfDay: 540, expected: '2027-03-14T13:00Z' },
+    { timeZone: 'America/New_York', date: '2027-11-07', minuteOfDay: 1440, expected: '2027-11-08T05:00Z' },
+    { timeZone: 'Asia/Kolkata', date: '2027-01-13', minuteOfDay: 0, expected: '2027-01-12T18:30Z' },
+    { timeZone: 'America/Santiago', date: '2022-09-11', minuteOfDay: 0, expected: '2022-09-11T04:00Z' },
+  ])(
+    'in $timeZone, $date at minute $minuteOfDay is $expected',
+    ({ timeZone, date, minuteOfDay, expected }) => {
+      setTimeZone(timeZone);
 
-    expect(toInstantMs(date, minuteOfDay)).toBe(Date.parse(expected));
-  });
+      expect(toInstantMs(date, minuteOfDay)).toBe(Date.parse(expected));
+    },
+  );
 
   test.each(TIME_ZONES)('in %s, the first instant of every date is on that date', (timeZone) => {
     setTimeZone(timeZone);

@@ -54,7 +54,7 @@ export function PeriodPicker({ scope, date, onChange }: PeriodPickerProps): Reac
       />
       {isSheetOpen && (
         <DateSheet
-          title={scope === 'day' ? 'Choose a day' : `Choose any day of the ${scope}`}
+          title={`Go to ${scope}`}
           value={date}
           onChange={onChange}
           onClose={() => setIsSheetOpen(false)}
