@@ -46,10 +46,10 @@ function sumParts(parts) {
 
 describe('periods', () => {
   test.each([
-    ['week', '2027-01-01', '2026-12-21', '2026-12-27'],
-    ['month', '2027-03-31', '2027-02-01', '2027-02-28'],
-    ['year', '2028-02-29', '2027-01-01', '2027-12-31'],
-  ])('the %s before the one of %s runs from %s to %s', (scope, date, firstDate, lastDate) => {
+    ['week', '2027-01-01', ['2026-12-21', '2026-12-27']],
+    ['month', '2027-03-31', ['2027-02-01', '2027-02-28']],
+    ['year', '2028-02-29', ['2027-01-01', '2027-12-31']],
+  ])('the %s before the one of %s covers %j', (scope, date, [firstDate, lastDate]) => {
     expect(getInsightPeriod(scope, date, 'mon').previousRange).toEqual({ firstDate, lastDate });
   });
 
@@ -164,23 +164,26 @@ describe('repeating events', () => {
     ]);
   });
 
-  test.each([
-    ['daily', { frequency: 'daily' }, {}, 36_500],
-    ['every 2 weeks', { interval: 2 }, {}, 2600],
-    ['on three weekdays', {}, { isCustom: true, weekdays: [1, 3, 5] }, 15_600],
-    ['monthly', { frequency: 'monthly' }, {}, 1200],
-    ['with an end', { end: { type: 'count', occurrenceCount: 4 } }, {}, undefined],
-    ['by a hidden rule', {}, { isCustom: true }, undefined],
-    ['every 2 years', { frequency: 'yearly', interval: 2 }, {}, undefined],
-  ])('the yearly estimate of an event that repeats %s', (...[, ruleFields, fields, expectedCost]) => {
+  function estimateYearlyCost({ isCustom = false, weekdays = [], ...ruleFields }) {
     const rule = { frequency: 'weekly', interval: 1, end: { type: 'never' }, ...ruleFields };
+    return estimateYearlyTotal({ minutes: 60, cost: 100 }, { rule, isCustom, weekdays })?.cost;
+  }
 
-    const estimate = estimateYearlyTotal(
-      { minutes: 60, cost: 100 },
-      { rule, isCustom: false, weekdays: [], ...fields },
-    );
+  test.each([
+    ['daily', { frequency: 'daily' }, 36_500],
+    ['every 2 weeks', { interval: 2 }, 2600],
+    ['on three weekdays', { isCustom: true, weekdays: [1, 3, 5] }, 15_600],
+    ['monthly', { frequency: 'monthly' }, 1200],
+  ])('a $1.00 event that repeats %s has a yearly estimate', (_, recurrence, expectedCost) => {
+    expect(estimateYearlyCost(recurrence)).toBe(expectedCost);
+  });
 
-    expect(estimate?.cost).toBe(expectedCost);
+  test.each([
+    ['four times', { end: { type: 'count', occurrenceCount: 4 } }],
+    ['by a hidden rule', { isCustom: true }],
+    ['every 2 years', { frequency: 'yearly', interval: 2 }],
+  ])('an event that repeats %s has no yearly estimate', (_, recurrence) => {
+    expect(estimateYearlyCost(recurrence)).toBeUndefined();
   });
 });
 

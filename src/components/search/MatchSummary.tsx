@@ -62,5 +62,5 @@ export function MatchSummary({ totals }: { totals: MatchTotals }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs },
-  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl, rowGap: spacing.sm },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.sm },
 });

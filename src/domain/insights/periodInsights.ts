@@ -7,12 +7,12 @@ import type { VisibleTimedEvent } from '../visibleEvent';
 import type { CalendarDayTotal, MonthSummary, SeriesPart } from './monthSummary';
 import type { InsightPeriod } from './period';
 
-export interface CalendarTotal {
+interface CalendarTotal {
   calendar: DeviceCalendar;
   total: Total;
 }
 
-export interface BarSegment {
+interface BarSegment {
   /** Null for the calendars after the first `MAX_COLORED_CALENDAR_COUNT`, which share one segment. */
   calendar: DeviceCalendar | null;
   total: Total;

@@ -2,7 +2,7 @@ import type { EventResult } from './eventSearch';
 import type { ThemeResult } from './themeSearch';
 import type { TodoResult } from './todoSearch';
 
-export type SearchResult = EventResult | TodoResult | ThemeResult;
+type SearchResult = EventResult | TodoResult | ThemeResult;
 export type GroupId = 'upcoming' | 'past' | 'todos' | 'themes';
 
 export interface ResultGroup {
@@ -10,7 +10,7 @@ export interface ResultGroup {
   results: readonly SearchResult[];
 }
 
-export interface GroupTitleItem {
+interface GroupTitleItem {
   type: 'title';
   key: string;
   groupId: GroupId;
@@ -18,7 +18,7 @@ export interface GroupTitleItem {
   isTruncated: boolean;
 }
 
-export interface ResultItem {
+interface ResultItem {
   type: 'result';
   key: string;
   result: SearchResult;
