@@ -11,7 +11,6 @@ import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { ListGroup } from '@/components/ui/Surface';
 import { DEFAULT_COMPANION } from '@/domain/companionLink';
-import { joinWithAnd } from '@/domain/listFormat';
 import { getCalendarRole } from '@/domain/visibleEvent';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useCalendarAccess } from '@/state/calendarAccess';
@@ -74,7 +73,7 @@ export function TimeTrackingSettingsScreen({
       <ListGroup>
         <ListItem
           title="Tracked calendars"
-          subtitle={joinWithAnd(trackedTitles) || 'None yet'}
+          subtitle={trackedTitles.join(', ') || 'None yet'}
           icon="calendar-clear-outline"
           onPress={() => navigation.navigate('CalendarSettings')}
         />

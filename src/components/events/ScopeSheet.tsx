@@ -11,6 +11,7 @@ import { getWriteErrorMessage } from './writeMessages';
 
 export interface ScopeQuestion {
   title: string;
+  /** Introduces the scopes, so it is left out when there are none. */
   message?: string;
   reference: OccurrenceReference;
   /** The scopes that can be written safely. */
@@ -66,7 +67,7 @@ export function ScopeSheet({
   return (
     <ActionSheet
       title={title}
-      message={message}
+      message={scopes.length > 0 ? message : undefined}
       actions={restrictionMessage ? [...scopeActions, systemCalendarAction] : scopeActions}
       onClose={() => onAnswer(null)}
     />

@@ -1,11 +1,12 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { DateSheet, TimeSheet } from '@/components/ui/DateTimeSheet';
 import { spacing } from '@/constants/tokens';
-import type { LocalDate } from '@/domain/localDate';
+import { getYearRange, isDateInRange, type LocalDate } from '@/domain/localDate';
+import { useToday } from '@/state/clock';
 import { useDensityTokens, useFormatters } from '@/state/display';
 
 interface DateTimeRowProps {
@@ -17,10 +18,15 @@ interface DateTimeRowProps {
   time?: { minuteOfDay: number; onChange: (minuteOfDay: number) => void };
 }
 
+/** In a narrower window a date of this year drops its year, so that both chips stay on one line. */
+const MIN_FULL_DATE_WINDOW_WIDTH = 360;
+
 export function DateTimeRow({ title, name, date, onDateChange, time }: DateTimeRowProps): ReactNode {
-  const { formatDate, formatTime } = useFormatters();
+  const { formatDate, formatShortDate, formatTime } = useFormatters();
   const { rowMinHeight, rowPadding, rowText } = useDensityTokens();
   const [openPicker, setOpenPicker] = useState<'date' | 'time' | null>(null);
+  const isNarrow = useWindowDimensions().width < MIN_FULL_DATE_WINDOW_WIDTH;
+  const isThisYear = isDateInRange(date, getYearRange(useToday()));
   const closePicker = (): void => setOpenPicker(null);
   return (
     <View style={[styles.row, { minHeight: rowMinHeight, paddingVertical: rowPadding }]}>
@@ -29,7 +35,7 @@ export function DateTimeRow({ title, name, date, onDateChange, time }: DateTimeR
       </AppText>
       <View style={styles.chips}>
         <ChoiceChip
-          text={formatDate(date)}
+          text={isNarrow && isThisYear ? formatShortDate(date) : formatDate(date)}
           label={`${name} date, ${formatDate(date)}`}
           onPress={() => setOpenPicker('date')}
         />

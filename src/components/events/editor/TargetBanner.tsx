@@ -24,7 +24,7 @@ export function TargetBanner(): ReactNode {
     !defaultCalendar && (
       <Banner
         icon="calendar-clear-outline"
-        title="No calendar for your plans"
+        title="No calendar to save to"
         message="Hourworth can create one on this phone."
         action={{
           label: 'Create calendar',

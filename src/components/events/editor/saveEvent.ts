@@ -2,7 +2,7 @@ import { getOccurrenceReference, type CalendarEvent, type DeviceCalendar } from 
 import { getChangedFields, toEventFields, type EventFormValues } from '@/domain/eventForm';
 import type { ColorChoice } from '@/domain/eventOverlay';
 import { getCalendarRole } from '@/domain/visibleEvent';
-import type { EventChanges, WriteScope } from '@/services/calendarStore';
+import type { EventChanges, EventDetails, WriteScope } from '@/services/calendarStore';
 import type { AppContextValue } from '@/state/appContext';
 import { createEvent, recolorEvent, updateEvent } from '@/state/events/eventWrites';
 import { revealEvent } from '@/state/events/revealEvent';
@@ -20,7 +20,7 @@ interface Submission {
 }
 
 interface EventEdit {
-  event: CalendarEvent;
+  details: EventDetails;
   askScope: AskScope;
 }
 
@@ -64,7 +64,7 @@ export async function saveNewEvent(
 
 async function chooseUpdateScope(
   context: AppContextValue,
-  { event, askScope }: EventEdit,
+  { details: { event }, askScope }: EventEdit,
   changes: EventChanges,
 ): Promise<WriteScope | null> {
   const reference = getOccurrenceReference(event);
@@ -86,10 +86,11 @@ async function chooseUpdateScope(
 /** A color is not stored on the device event, so changing only the color never splits a series. */
 async function saveColor(
   context: AppContextValue,
-  { event, askScope }: EventEdit,
+  { details: { event, recurrence }, askScope }: EventEdit,
   choice: ColorChoice,
 ): Promise<boolean> {
-  const scope = event.isRecurring
+  // An occurrence without a rule was changed on its own, and may not name its series.
+  const scope = recurrence?.rule
     ? await askScope({
         title: 'Color a repeating event',
         message: 'Which events should change?',
@@ -112,11 +113,11 @@ export async function saveEventEdit(
   if (calendarId && isTrackedCalendar(context, calendarId)) changes.reminderMinutes = [];
 
   if (Object.keys(changes).length === 0) {
-    return !choice || (await saveColor(context, edit, choice)) ? edit.event : null;
+    return !choice || (await saveColor(context, edit, choice)) ? edit.details.event : null;
   }
   const scope = await chooseUpdateScope(context, edit, changes);
   if (!scope) return null;
-  const updatedEvent = await updateEvent(context, edit.event, { changes, scope, choice });
+  const updatedEvent = await updateEvent(context, edit.details.event, { changes, scope, choice });
   if (changes.timing) revealEvent(context, changes.timing);
   if (calendarId) noteTargetCalendar(context, calendar);
   return updatedEvent;

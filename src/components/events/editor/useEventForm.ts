@@ -50,7 +50,7 @@ export function useEventForm(source: EditorSource, isMissing: boolean): EventFor
   const [isSaved, setIsSaved] = useState(false);
   const isSavedRef = useRef(false);
   const { initialValues } = source;
-  const storedEvent = isMissing ? undefined : source.details?.event;
+  const details = isMissing ? null : source.details;
 
   function findCalendar(calendarId: string | null): DeviceCalendar | undefined {
     return calendarId === null ? defaultCalendar : calendars.find(({ id }) => id === calendarId);
@@ -61,7 +61,7 @@ export function useEventForm(source: EditorSource, isMissing: boolean): EventFor
     mode: 'onChange',
     resolver: zodResolver(
       createEventFormSchema({
-        storedValues: storedEvent ? initialValues : null,
+        storedValues: details ? initialValues : null,
         hasTargetCalendar: (calendarId) => findCalendar(calendarId) !== undefined,
         supportsEndlessAllDayRepeat: context.services.calendarStore.supportsEndlessAllDayRepeat,
       }),
@@ -79,8 +79,8 @@ export function useEventForm(source: EditorSource, isMissing: boolean): EventFor
     // The message of an earlier attempt must not outlast this one.
     hideToast();
     const submission = { source, values, calendar };
-    const savedEvent = storedEvent
-      ? await saveEventEdit(context, submission, { event: storedEvent, askScope })
+    const savedEvent = details
+      ? await saveEventEdit(context, submission, { details, askScope })
       : await saveNewEvent(context, submission);
     if (!savedEvent) return;
     if (source.details) updateDetailRoute(navigation, savedEvent);
