@@ -3,7 +3,6 @@ import { useController } from 'react-hook-form';
 
 import { ListItem } from '@/components/ui/ListItem';
 import { describeReminders } from '@/domain/reminders';
-import { formatCount } from '@/domain/text';
 import { useNotificationPermission } from '@/state/notificationPermission';
 
 import { RemindersSheet } from './RemindersSheet';
@@ -33,9 +32,7 @@ export function RemindersField({
         title="Reminders"
         icon="notifications-outline"
         value={
-          isCounted
-            ? formatCount(reminderMinutes.length + otherAlarmCount, 'reminder')
-            : describeReminders(reminderMinutes)
+          isCounted ? `${reminderMinutes.length + otherAlarmCount} set` : describeReminders(reminderMinutes)
         }
         onPress={() => setIsOpen(true)}
       />
