@@ -34,7 +34,10 @@ function createPlatformProject(platform) {
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-reanimated/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/tests/support/setupLibraries.js'],
+    setupFilesAfterEnv: [
+      '<rootDir>/tests/support/setupLibraries.js',
+      '<rootDir>/tests/support/failOnConsole.js',
+    ],
   };
 }
 

@@ -9,16 +9,23 @@ import type { Services } from '@/services/services';
 
 import { browserFileSharing } from './preview/browserFileSharing';
 import { createPreviewStandIns } from './preview/createPreviewStandIns';
+import { applyFontScale } from './preview/fontScale';
 import { PhoneFrame } from './preview/PhoneFrame';
 import { readPreviewOptions } from './preview/previewOptions';
 import { PreviewPanel } from './preview/PreviewPanel';
+import { arbitrateTimelineTouches } from './preview/timelineTouches';
 import type { StandIns } from './standIns/createStandIns';
 
-// The bottom sheet's text input calls this React Native function, which react-native-web lacks.
+// The bottom sheet's text input calls these React Native functions, which react-native-web lacks.
 Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
+Object.assign(HTMLInputElement.prototype, { getNativeScrollRef: () => document.body });
+
+arbitrateTimelineTouches();
 
 async function startPreview(): Promise<{ standIns: StandIns; services: Services }> {
-  const standIns = await createPreviewStandIns(readPreviewOptions());
+  const options = readPreviewOptions();
+  applyFontScale(options.fontScale);
+  const standIns = await createPreviewStandIns(options);
   // Browser tests and benchmarks drive and inspect the stand-ins through this global.
   Object.assign(window, { standIns });
   return { standIns, services: { ...standIns, fileSharing: browserFileSharing } };

@@ -42,6 +42,17 @@ export function PreviewPanel({ standIns }: { standIns: StandIns }): ReactNode {
         </select>
       </label>
       <label>
+        Text size
+        <select
+          value={parameters.get('fontScale') ?? '1'}
+          onChange={(event) => setQueryParameter('fontScale', event.target.value)}
+        >
+          {['1', '1.3', '2'].map((scale) => (
+            <option key={scale}>{scale}</option>
+          ))}
+        </select>
+      </label>
+      <label>
         Fixed clock
         <input
           type="datetime-local"

@@ -48,3 +48,8 @@
     padding: 6px;
   }
 }
+
+/* A multiline field grows with its text, as on a phone. */
+.preview-phone textarea {
+  field-sizing: content;
+}

@@ -10,9 +10,10 @@ export interface PreviewOptions {
   /** Replaces the scenario's settings when its data is first created. */
   settings: Partial<Settings>;
   launchUrl: string | null;
+  fontScale: number;
 }
 
-/** Reads `scenario`, `now`, `settings` (JSON) and `link` from the query string. */
+/** Reads `scenario`, `now`, `settings` (JSON), `link` and `fontScale` from the query string. */
 export function readPreviewOptions(): PreviewOptions {
   const parameters = new URLSearchParams(location.search);
   const requestedName = parameters.get('scenario') ?? 'demo';
@@ -26,7 +27,8 @@ export function readPreviewOptions(): PreviewOptions {
   if (Number.isNaN(fixedNowMs)) throw new RangeError(`now must be an ISO instant, received ${nowText}`);
 
   const settings = settingsSchema.partial().parse(JSON.parse(parameters.get('settings') ?? '{}'));
-  return { scenarioName, fixedNowMs, settings, launchUrl: parameters.get('link') };
+  const fontScale = Number(parameters.get('fontScale') ?? 1);
+  return { scenarioName, fixedNowMs, settings, launchUrl: parameters.get('link'), fontScale };
 }
 
 export function readBrowserLocale(): DeviceLocale {

@@ -54,4 +54,3 @@ export type CalendarView = Settings['lastView'];
 export type AccentName = Settings['accent'];
 export type DateFormat = Settings['dateFormat'];
 export type Density = Settings['density'];
-export type Orientation = Settings['orientation'];

@@ -3,7 +3,7 @@ import type { LocalDate } from './localDate';
 import { getMinuteOfDay, MINUTES_PER_DAY, MS_PER_DAY, MS_PER_MINUTE } from './time';
 
 /** Keeps a zero-length event visible, and one whose end precedes its start in the repeated hour. */
-export const MIN_BLOCK_MINUTES = 15;
+const MIN_BLOCK_MINUTES = 15;
 
 interface InstantRange {
   startMs: number;

@@ -16,6 +16,12 @@ export interface EventDraft {
   reminderMinutes?: number[];
 }
 
+export interface ExistingTodoParams {
+  todoId: string;
+  /** The date in view, for which the editor schedules the todo and checks its children. Today by default. */
+  date?: LocalDate;
+}
+
 export type TodoStackParams = {
   TodosHome: undefined;
   /** `listId` is `today`, `all`, `inbox` or the id of a folder. */
@@ -45,7 +51,7 @@ export type RootStackParams = {
   Privacy: undefined;
 
   EventEditor: { reference: OccurrenceReference } | { draft: EventDraft };
-  TodoEditor: { todoId: string } | { folderId?: string; dueDate?: LocalDate; parentId?: string };
+  TodoEditor: ExistingTodoParams | { folderId?: string; dueDate?: LocalDate; parentId?: string };
   FolderEditor: { folderId: string } | { parentId?: string };
 };
 

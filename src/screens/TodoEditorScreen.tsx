@@ -2,12 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
 import { TodoForm } from '@/components/todos/editor/TodoForm';
-import type { ExistingTodoParams } from '@/components/todos/useOpenTodo';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { BackHeader } from '@/components/ui/ScreenHeader';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { getFormValues, getNewFormValues } from '@/domain/todos/todoForm';
-import type { RootScreenProps } from '@/navigation/routes';
+import type { ExistingTodoParams, RootScreenProps } from '@/navigation/routes';
 import { useToday } from '@/state/clock';
 import { useTodo } from '@/state/todos/todoHooks';
 

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
 import { addPages, getCalendarPage, type CalendarPage, type PageOptions } from '@/domain/calendarPage';
-import type { LocalDate } from '@/domain/localDate';
+import { isDateInRange, type LocalDate } from '@/domain/localDate';
 import type { CalendarView } from '@/domain/settings';
 
 import { defineStore, useAppContext, type AppContextValue } from './appContext';
@@ -62,7 +62,12 @@ export const getCalendarViewStore = defineStore<CalendarViewState>((context, set
         const options = getPageOptions(context);
         const anchorDate = addPages(get().anchorDate, pageCount, options);
         const selectedDate = addPages(get().selectedDate, pageCount, options);
-        set({ anchorDate, selectedDate });
+        // A day of a neighboring month can be selected, and a month later it is on neither page.
+        const { totalRange } = getCalendarPage(anchorDate, options);
+        set({
+          anchorDate,
+          selectedDate: isDateInRange(selectedDate, totalRange) ? selectedDate : totalRange.firstDate,
+        });
       },
       setView: (view) => goToDate(get().selectedDate, view),
     },

@@ -4,6 +4,7 @@ import { scheduleReminders } from '@/tasks/scheduleReminders';
 
 import { useAppContext, type AppContextValue } from './appContext';
 import { getClockStore } from './clock';
+import { createDebouncedTask } from './debouncedTask';
 import { getSettingsStore } from './settings';
 import { getTodoStore } from './todos/todoStore';
 
@@ -14,43 +15,30 @@ const DEBOUNCE_DELAY_MS = 1000;
 function startReminderScheduling(context: AppContextValue): () => void {
   const { services } = context;
   const todoStore = getTodoStore(context);
-  let timeoutId: ReturnType<typeof setTimeout> | undefined;
-
-  function cancelTimeout(): void {
-    clearTimeout(timeoutId);
-    timeoutId = undefined;
-  }
-
-  function scheduleNow(): void {
-    cancelTimeout();
-    scheduleReminders(services, todoStore.getState().todos).catch((error: unknown) =>
-      console.error('Failed to schedule the todo reminders', error),
-    );
-  }
-
-  function scheduleLater(): void {
-    cancelTimeout();
-    timeoutId = setTimeout(scheduleNow, DEBOUNCE_DELAY_MS);
-  }
+  const task = createDebouncedTask(
+    'Reminder scheduling',
+    () => scheduleReminders(services, todoStore.getState().todos),
+    DEBOUNCE_DELAY_MS,
+  );
 
   const unsubscribeFunctions = [
-    todoStore.subscribe(scheduleLater),
+    todoStore.subscribe(task.schedule),
     getClockStore(context).subscribe((state, previous) => {
-      if (state.today !== previous.today || state.locale !== previous.locale) scheduleLater();
+      if (state.today !== previous.today || state.locale !== previous.locale) task.schedule();
     }),
     getSettingsStore(context).subscribe(({ settings }, previous) => {
-      if (settings.hasRequestedNotifications !== previous.settings.hasRequestedNotifications) scheduleLater();
+      if (settings.hasRequestedNotifications !== previous.settings.hasRequestedNotifications) task.schedule();
     }),
     services.lifecycle.subscribeToForeground((isForeground) => {
-      if (isForeground) scheduleLater();
+      if (isForeground) task.schedule();
       // Timers stop in the background, where a checked todo would keep its reminder.
-      else if (timeoutId !== undefined) scheduleNow();
+      else task.flush();
     }),
   ];
-  scheduleLater();
+  task.schedule();
 
   return () => {
-    cancelTimeout();
+    task.cancel();
     unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
   };
 }

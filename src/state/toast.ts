@@ -1,6 +1,6 @@
 import { defineStore, useAppContext } from './appContext';
 
-export interface ToastAction {
+interface ToastAction {
   label: string;
   onPress: () => void;
 }

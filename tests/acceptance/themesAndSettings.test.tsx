@@ -47,7 +47,7 @@ test('acceptance 2: with costs off, no calendar view shows an amount', async () 
 
   for (const viewLabel of VIEW_LABELS) {
     await press(viewLabel, 'radio');
-    expect(screen.getByRole('button', { name: /^Workshop/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Workshop, / })).toBeOnTheScreen();
     expect(countAmounts()).toBe(0);
   }
 });
@@ -91,7 +91,7 @@ test('acceptance 12: the events of a hidden calendar vanish from every view', as
 
   for (const viewLabel of VIEW_LABELS) {
     await press(viewLabel, 'radio');
-    expect(screen.getByRole('button', { name: /^Lunch/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Lunch, / })).toBeOnTheScreen();
     expect(screen.queryByText('Workshop')).toBeNull();
     expect(screen.getByText(/ · 1 h · \$20\.00$/)).toBeOnTheScreen();
   }

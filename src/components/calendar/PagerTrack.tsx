@@ -39,7 +39,11 @@ function PagerPage(props: PagerPageProps): ReactNode {
   });
 
   return (
-    <Animated.View aria-hidden={!isCurrent} style={[styles.page, slideStyle]}>
+    <Animated.View
+      aria-hidden={!isCurrent}
+      pointerEvents="box-none"
+      style={[StyleSheet.absoluteFill, slideStyle]}
+    >
       {isRendered && renderPage(getCalendarPage(anchorDate, options))}
     </Animated.View>
   );
@@ -73,5 +77,4 @@ export function PagerTrack({ pager, renderPage, style }: PagerTrackProps): React
 
 const styles = StyleSheet.create({
   track: { overflow: 'hidden', pointerEvents: 'box-none' },
-  page: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
 });

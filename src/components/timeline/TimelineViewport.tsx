@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector, useCompetingGestures, useNativeGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
@@ -21,6 +21,9 @@ import { TimelineActions } from './TimelineActions';
 import { useTimelineContext } from './timelineContext';
 import { TimelinePage } from './TimelinePage';
 import { TIME_AXIS_END_PADDING, useTimeAxis } from './useTimeAxis';
+
+// Unlike `Animated.ScrollView`, it keeps the display name by which gesture-handler recognizes a scroll view.
+const AnimatedScrollView = Animated.createAnimatedComponent(ScrollView);
 
 function renderPage({ visibleRange }: CalendarPage): ReactNode {
   return <TimelinePage {...visibleRange} />;
@@ -50,9 +53,9 @@ export function TimelineViewport({ pager }: { pager: Pager }): ReactNode {
 
   return (
     <GestureDetector gesture={viewportGesture}>
-      <View style={styles.fill} onLayout={handleLayout}>
+      <View testID="timeline-viewport" style={styles.fill} onLayout={handleLayout}>
         <GestureDetector gesture={scrollGesture}>
-          <Animated.ScrollView
+          <AnimatedScrollView
             ref={scrollRef}
             testID="timeline-scroll"
             horizontal={!isVertical}
@@ -61,6 +64,7 @@ export function TimelineViewport({ pager }: { pager: Pager }): ReactNode {
             scrollEnabled={!isZooming}
             showsVerticalScrollIndicator={false}
             showsHorizontalScrollIndicator={false}
+            scrollEventThrottle={1}
             onScroll={handleScroll}
           >
             <Animated.View testID="timeline-content" style={zoomStyle}>
@@ -74,7 +78,7 @@ export function TimelineViewport({ pager }: { pager: Pager }): ReactNode {
                 />
               </View>
             </Animated.View>
-          </Animated.ScrollView>
+          </AnimatedScrollView>
         </GestureDetector>
         <TimelineActions slidePage={pager.slidePage} />
         <DragLabel store={selection.store} />

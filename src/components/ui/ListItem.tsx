@@ -44,7 +44,7 @@ export function ListItem(props: ListItemProps): ReactNode {
   const content = (
     <>
       {leading ?? (icon && <IconBox name={icon} tone={tone} />)}
-      <View style={styles.titles}>
+      <View style={value ? styles.titlesBesideValue : styles.titles}>
         <AppText variant={rowText} weight="regular" tone={tone}>
           {title}
         </AppText>
@@ -82,5 +82,7 @@ export function ListItem(props: ListItemProps): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.lg },
   titles: { flex: 1 },
-  value: { maxWidth: '45%', textAlign: 'right' },
+  // Beside a value the title keeps its own width, so that a long value never breaks it inside a word.
+  titlesBesideValue: { flexShrink: 1 },
+  value: { flex: 1, minWidth: '20%', textAlign: 'right' },
 });

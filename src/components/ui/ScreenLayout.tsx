@@ -59,6 +59,7 @@ export function ScreenLayout({
           children
         )}
         <KeyboardStickyView
+          pointerEvents="box-none"
           offset={{ opened: bottomInset + tabBarHeight }}
           style={[styles.floatingRow, { bottom: bodyInset + spacing.lg }]}
         >
@@ -85,7 +86,6 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'flex-end',
     justifyContent: 'flex-end',
     gap: spacing.md,
-    pointerEvents: 'box-none',
   },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 }));

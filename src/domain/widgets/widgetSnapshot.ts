@@ -65,7 +65,7 @@ export interface WidgetMessage {
 
 export type WidgetContent = WidgetGrid | WidgetList | WidgetMessage;
 
-export interface WidgetHeader {
+interface WidgetHeader {
   title: string;
   caption: string;
   /** Opens on a tap that hits no day and no row. */

@@ -1,11 +1,19 @@
 /** Opens a scenario on Wednesday 2027-01-13 at 11:20. `events` are added to the calendar stand-in. */
 export async function openPreview(
   page,
-  { scenario = 'empty', now = '2027-01-13T11:20', settings = {}, events = [], link = undefined } = {},
+  {
+    scenario = 'empty',
+    now = '2027-01-13T11:20',
+    settings = {},
+    events = [],
+    link = undefined,
+    fontScale = 1,
+  } = {},
 ) {
   const query = new URLSearchParams({
     scenario,
     now,
+    fontScale,
     settings: JSON.stringify(settings),
     ...(link && { link }),
   });
