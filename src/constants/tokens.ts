@@ -11,6 +11,7 @@ export const iconSizes = { xs: 14, sm: 16, md: 20, lg: 24, xl: 32 } as const;
 
 export const MIN_TARGET_SIZE = 44;
 export const BORDER_WIDTH = 1;
+export const DISABLED_OPACITY = 0.4;
 export const MOTION_DURATION_MS = 200;
 export const FLOATING_SHADOW = '0 4px 14px rgba(0, 0, 0, 0.22)';
 

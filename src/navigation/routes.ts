@@ -42,7 +42,7 @@ export type RootStackParams = {
   GoalThemes: { scope: PeriodScope; date: LocalDate } | undefined;
   Insights: undefined;
   Search: undefined;
-  CalendarSettings: undefined;
+  CalendarSettings: { mode: 'roles' } | undefined;
   DateTimeSettings: undefined;
   AppearanceSettings: undefined;
   TimeTrackingSettings: undefined;

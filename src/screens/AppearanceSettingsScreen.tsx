@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { AccentPicker } from '@/components/settings/AccentPicker';
 import { APPEARANCE_OPTIONS } from '@/components/settings/appearanceOptions';
 import { SettingSegments } from '@/components/settings/SettingSegments';
-import { SettingsNote } from '@/components/settings/SettingsNote';
 import { SettingSwitch } from '@/components/settings/SettingSwitch';
 import { BackHeader } from '@/components/ui/ScreenHeader';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { SectionTitle } from '@/components/ui/SectionTitle';
+import { SettingsNote } from '@/components/ui/SettingsNote';
 import { ListGroup } from '@/components/ui/Surface';
 
 const DENSITY_OPTIONS = [

@@ -1,23 +1,24 @@
 import type { ReactNode } from 'react';
 
-import { CalendarAccountList } from '@/components/settings/CalendarAccountList';
+import { CalendarAccountList, type CalendarListMode } from '@/components/settings/CalendarAccountList';
 import { CalendarAccessBanner } from '@/components/ui/CalendarAccessBanner';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { LoadingSkeleton } from '@/components/ui/LoadingSkeleton';
 import { BackHeader } from '@/components/ui/ScreenHeader';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
+import type { RootScreenProps } from '@/navigation/routes';
 import { useAppContext } from '@/state/appContext';
 import { refreshCalendarData, useCalendarAccess } from '@/state/calendarAccess';
 
 const SKELETON_HEIGHTS = [36, 168, 112];
 
-function CalendarSettingsContent(): ReactNode {
+function CalendarSettingsContent({ initialMode }: { initialMode: CalendarListMode }): ReactNode {
   const context = useAppContext();
   const { permission, calendars, isLoading, isError } = useCalendarAccess();
   const refreshCalendars = (): void => void refreshCalendarData(context);
 
   if (isLoading) return SKELETON_HEIGHTS.map((height) => <LoadingSkeleton key={height} height={height} />);
-  if (calendars.length > 0) return <CalendarAccountList calendars={calendars} />;
+  if (calendars.length > 0) return <CalendarAccountList calendars={calendars} initialMode={initialMode} />;
   if (isError) {
     return (
       <EmptyView
@@ -50,10 +51,10 @@ function CalendarSettingsContent(): ReactNode {
   );
 }
 
-export function CalendarSettingsScreen(): ReactNode {
+export function CalendarSettingsScreen({ route }: RootScreenProps<'CalendarSettings'>): ReactNode {
   return (
     <ScreenLayout header={<BackHeader title="Calendars" />}>
-      <CalendarSettingsContent />
+      <CalendarSettingsContent initialMode={route.params?.mode ?? 'filters'} />
     </ScreenLayout>
   );
 }

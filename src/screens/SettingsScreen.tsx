@@ -7,7 +7,6 @@ import { CalendarsItem } from '@/components/settings/CalendarsItem';
 import { CostSettingsCard } from '@/components/settings/CostSettingsCard';
 import { DefaultReminderItem } from '@/components/settings/DefaultReminderItem';
 import { OrientationItem } from '@/components/settings/OrientationItem';
-import { ValueItem } from '@/components/settings/ValueItem';
 import { ListItem } from '@/components/ui/ListItem';
 import { NotificationBanner } from '@/components/ui/NotificationBanner';
 import { RootHeader } from '@/components/ui/ScreenHeader';
@@ -47,13 +46,13 @@ export function SettingsScreen(): ReactNode {
       <SectionTitle title="Display" />
       <ListGroup>
         <OrientationItem />
-        <ValueItem
+        <ListItem
           icon="time-outline"
           title="Date and time"
           value={formatDate(today)}
           onPress={() => navigation.navigate('DateTimeSettings')}
         />
-        <ValueItem
+        <ListItem
           icon="color-palette-outline"
           title="Appearance"
           value={APPEARANCE_OPTIONS.find((option) => option.value === appearance)?.label}

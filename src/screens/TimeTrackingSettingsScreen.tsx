@@ -2,13 +2,13 @@ import { useState, type ReactNode } from 'react';
 
 import { LinkTemplateForm } from '@/components/events/tracking/LinkTemplateForm';
 import { useOpenCompanionStore } from '@/components/events/tracking/useCompanionHandOff';
-import { SettingsNote } from '@/components/settings/SettingsNote';
 import { TrackerGuide } from '@/components/settings/TrackerGuide';
 import { Icon } from '@/components/ui/Icon';
 import { ListItem } from '@/components/ui/ListItem';
 import { BackHeader } from '@/components/ui/ScreenHeader';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { SectionTitle } from '@/components/ui/SectionTitle';
+import { SettingsNote } from '@/components/ui/SettingsNote';
 import { ListGroup } from '@/components/ui/Surface';
 import { DEFAULT_COMPANION } from '@/domain/companionLink';
 import { getCalendarRole } from '@/domain/visibleEvent';
@@ -75,7 +75,7 @@ export function TimeTrackingSettingsScreen({
           title="Tracked calendars"
           subtitle={trackedTitles.join(', ') || 'None yet'}
           icon="calendar-clear-outline"
-          onPress={() => navigation.navigate('CalendarSettings')}
+          onPress={() => navigation.navigate('CalendarSettings', { mode: 'roles' })}
         />
       </ListGroup>
       <TrackerGuide />

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ThemeLine } from '@/components/themes/ThemeLine';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { spacing } from '@/constants/tokens';
 import type { CalendarView } from '@/domain/settings';
 import { useCalendarViewActions } from '@/state/calendarView';
@@ -25,15 +26,11 @@ const VIEW_OPTIONS: { value: CalendarView; label: string; shortLabel?: string }[
 ];
 const WIDE_VIEW_OPTIONS = VIEW_OPTIONS.map(({ value, label }) => ({ value, label }));
 
-/** Below this width, measured in text that the font scale enlarges, the header uses its short texts. */
-const MIN_WIDE_HEADER_WIDTH = 360;
-
 export function CalendarHeader(): ReactNode {
   const navigation = useNavigation();
   const { goToToday, setView } = useCalendarViewActions();
   const view = useSetting('lastView');
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_WIDE_HEADER_WIDTH;
+  const isNarrow = useIsNarrow();
 
   return (
     <View style={styles.header}>

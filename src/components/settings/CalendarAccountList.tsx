@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SettingsNote } from '@/components/ui/SettingsNote';
 import type { DeviceCalendar } from '@/domain/calendarEvent';
 import { groupCalendarsByAccount } from '@/domain/calendarFilters';
 
 import { CalendarFilterSection } from './CalendarFilterSection';
 import { CalendarRoleSection } from './CalendarRoleSection';
-import { SettingsNote } from './SettingsNote';
 import { TrackerGuide } from './TrackerGuide';
 
 const MODE_OPTIONS = [
@@ -14,8 +14,15 @@ const MODE_OPTIONS = [
   { value: 'roles', label: 'Roles' },
 ] as const;
 
-export function CalendarAccountList({ calendars }: { calendars: DeviceCalendar[] }): ReactNode {
-  const [mode, setMode] = useState<'filters' | 'roles'>('filters');
+export type CalendarListMode = (typeof MODE_OPTIONS)[number]['value'];
+
+interface CalendarAccountListProps {
+  calendars: DeviceCalendar[];
+  initialMode: CalendarListMode;
+}
+
+export function CalendarAccountList({ calendars, initialMode }: CalendarAccountListProps): ReactNode {
+  const [mode, setMode] = useState(initialMode);
   const accounts = groupCalendarsByAccount(calendars);
   return (
     <>

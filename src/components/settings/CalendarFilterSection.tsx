@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 
+import { CalendarDot } from '@/components/ui/CalendarDot';
 import { ListItem } from '@/components/ui/ListItem';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { ListGroup } from '@/components/ui/Surface';
 import { SwitchItem } from '@/components/ui/SwitchItem';
 import { setCalendarsShown, type CalendarAccount } from '@/domain/calendarFilters';
 import { useSetting, useUpdateSettings } from '@/state/settings';
-
-import { CalendarDot } from './CalendarDot';
 
 /** The show and hide switches of one account. */
 export function CalendarFilterSection({ account }: { account: CalendarAccount }): ReactNode {

@@ -1,5 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
+import { CalendarDot } from '@/components/ui/CalendarDot';
+import { ListItem } from '@/components/ui/ListItem';
 import { OptionSheet, type SheetOption } from '@/components/ui/OptionSheet';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { ListGroup } from '@/components/ui/Surface';
@@ -7,9 +9,6 @@ import type { DeviceCalendar } from '@/domain/calendarEvent';
 import type { CalendarAccount } from '@/domain/calendarFilters';
 import { CALENDAR_ROLES, getCalendarRole, type CalendarRole } from '@/domain/visibleEvent';
 import { useSetting, useUpdateSettings } from '@/state/settings';
-
-import { CalendarDot } from './CalendarDot';
-import { ValueItem } from './ValueItem';
 
 const ROLE_DESCRIPTIONS: Record<CalendarRole, Omit<SheetOption<CalendarRole>, 'value'>> = {
   planned: {
@@ -38,7 +37,7 @@ function CalendarRoleItem({ calendar }: { calendar: DeviceCalendar }): ReactNode
   const role = getCalendarRole(calendarRoles, calendar.id);
   return (
     <>
-      <ValueItem
+      <ListItem
         title={calendar.title}
         leading={<CalendarDot color={calendar.color} />}
         value={ROLE_DESCRIPTIONS[role].title}

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { ListItem } from '@/components/ui/ListItem';
 import { filterShownCalendars } from '@/domain/visibleEvent';
 import { useCalendarAccess } from '@/state/calendarAccess';
 import { useSetting } from '@/state/settings';
-
-import { ValueItem } from './ValueItem';
 
 function useCalendarSummary(): string | undefined {
   const { permission, calendars } = useCalendarAccess();
@@ -19,7 +18,7 @@ export function CalendarsItem(): ReactNode {
   const navigation = useNavigation();
   const summary = useCalendarSummary();
   return (
-    <ValueItem
+    <ListItem
       icon="layers-outline"
       title="Calendars"
       value={summary}

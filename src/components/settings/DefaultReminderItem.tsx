@@ -1,11 +1,10 @@
 import { useState, type ReactNode } from 'react';
 
+import { ListItem } from '@/components/ui/ListItem';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { formatReminder, REMINDER_PRESET_MINUTES } from '@/domain/reminders';
 import { useNotificationPermission } from '@/state/notificationPermission';
 import { useSetting, useUpdateSettings } from '@/state/settings';
-
-import { ValueItem } from './ValueItem';
 
 function describeReminder(minutes: number | null): string {
   return minutes === null ? 'None' : formatReminder(minutes);
@@ -28,7 +27,7 @@ export function DefaultReminderItem(): ReactNode {
 
   return (
     <>
-      <ValueItem
+      <ListItem
         icon="notifications-outline"
         title="Default reminder"
         value={describeReminder(reminderMinutes).replace(/ before$/, '')}

@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 
 import { ListItem } from '@/components/ui/ListItem';
 import { SectionTitle } from '@/components/ui/SectionTitle';
+import { SettingsNote } from '@/components/ui/SettingsNote';
 import { ListGroup } from '@/components/ui/Surface';
-
-import { SettingsNote } from './SettingsNote';
 
 export function TrackerGuide(): ReactNode {
   return (

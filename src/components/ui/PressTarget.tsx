@@ -8,7 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { MIN_TARGET_SIZE } from '@/constants/tokens';
+import { DISABLED_OPACITY, MIN_TARGET_SIZE } from '@/constants/tokens';
 import type { HapticEffect } from '@/services/services';
 import { useServices } from '@/state/appContext';
 
@@ -49,9 +49,9 @@ export function PressTarget({
       }}
       style={({ pressed }) => [
         styles.target,
+        pressableProps.disabled && styles.disabled,
         style,
         pressed && Platform.OS !== 'android' && styles.pressed,
-        pressableProps.disabled && styles.disabled,
       ]}
     />
   );
@@ -61,5 +61,5 @@ const styles = StyleSheet.create({
   // Clips the ripple to rounded corners.
   target: { overflow: 'hidden' },
   pressed: { opacity: 0.6 },
-  disabled: { opacity: 0.4 },
+  disabled: { opacity: DISABLED_OPACITY },
 });

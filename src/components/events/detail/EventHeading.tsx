@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CalendarDot } from '@/components/settings/CalendarDot';
 import { AppText } from '@/components/ui/AppText';
+import { CalendarDot } from '@/components/ui/CalendarDot';
 import { spacing } from '@/constants/tokens';
 import type { DeviceCalendar } from '@/domain/calendarEvent';
 import { getEventTimeLines } from '@/domain/eventTimeLines';

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
-import { CalendarDot } from '@/components/settings/CalendarDot';
-import { ItemError } from '@/components/todos/ItemError';
+import { CalendarDot } from '@/components/ui/CalendarDot';
 import { Icon } from '@/components/ui/Icon';
+import { ItemError } from '@/components/ui/ItemError';
 import { ListItem } from '@/components/ui/ListItem';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import type { DeviceCalendar } from '@/domain/calendarEvent';

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
-import { ItemError } from '@/components/todos/ItemError';
+import { ItemError } from '@/components/ui/ItemError';
 import { ListItem } from '@/components/ui/ListItem';
 import { OptionSheet, type SheetOption } from '@/components/ui/OptionSheet';
 import { describeInterval } from '@/domain/repeatDescription';

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { SettingsNote } from '@/components/settings/SettingsNote';
 import { IconBox } from '@/components/ui/IconBox';
+import { SettingsNote } from '@/components/ui/SettingsNote';
 import { Surface } from '@/components/ui/Surface';
 import { TextField } from '@/components/ui/TextField';
 import { spacing } from '@/constants/tokens';

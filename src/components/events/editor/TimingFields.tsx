@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
-import { ItemError } from '@/components/todos/ItemError';
+import { ItemError } from '@/components/ui/ItemError';
 import { Separator, Surface } from '@/components/ui/Surface';
 import { SwitchItem } from '@/components/ui/SwitchItem';
 import type { TimedTiming } from '@/domain/calendarEvent';

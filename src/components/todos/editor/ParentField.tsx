@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
+import { ItemError } from '@/components/ui/ItemError';
 import { ListItem } from '@/components/ui/ListItem';
 import { useTodo } from '@/state/todos/todoHooks';
 
-import { ItemError } from '../ItemError';
 import { ParentSheet } from './ParentSheet';
 import type { TodoFieldProps } from './todoControl';
 

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { Icon } from '@/components/ui/Icon';
+import { ItemError } from '@/components/ui/ItemError';
 import { ListItem } from '@/components/ui/ListItem';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { Surface } from '@/components/ui/Surface';
@@ -8,7 +9,6 @@ import { listFolderRows } from '@/domain/todos/folderRows';
 import { getParentError } from '@/domain/todos/parentError';
 import { useFolders } from '@/state/todos/todoHooks';
 
-import { ItemError } from '../ItemError';
 import { FolderIcon } from './FolderIcon';
 
 interface ParentFolderFieldProps {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useColors } from '@/components/ui/theme';
+import { useColors } from './theme';
 import { getEventPalette } from '@/constants/eventColors';
 import { radii } from '@/constants/tokens';
 

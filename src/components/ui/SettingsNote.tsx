@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { AppText } from './AppText';
 import { spacing } from '@/constants/tokens';
 
 /** An explanation above or below a group of settings. */

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FieldError } from '@/components/ui/FieldError';
+import { FieldError } from './FieldError';
 import { spacing } from '@/constants/tokens';
 
 /** The error of the list item above it. */
