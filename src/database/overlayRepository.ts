@@ -1,6 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 
-import { toEventColors, type EventOverlay } from '@/domain/eventOverlay';
+import { toEventColors, type EventOverlay } from '@/domain/events/eventOverlay';
 import { isLocalDate } from '@/domain/localDate';
 import type { EventColors } from '@/domain/visibleEvent';
 

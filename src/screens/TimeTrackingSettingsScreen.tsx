@@ -10,7 +10,7 @@ import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { SettingsNote } from '@/components/ui/SettingsNote';
 import { ListGroup } from '@/components/ui/Surface';
-import { DEFAULT_COMPANION } from '@/domain/companionLink';
+import { DEFAULT_COMPANION } from '@/domain/events/companionLink';
 import { getCalendarRole } from '@/domain/visibleEvent';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useCalendarAccess } from '@/state/calendarAccess';

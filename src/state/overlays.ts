@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
 import { loadOverlays, saveOverlayChanges } from '@/database/overlayRepository';
-import { toEventColors, type EventOverlay } from '@/domain/eventOverlay';
+import { toEventColors, type EventOverlay } from '@/domain/events/eventOverlay';
 import type { EventColors } from '@/domain/visibleEvent';
 
 import { defineStore, useAppContext } from './appContext';

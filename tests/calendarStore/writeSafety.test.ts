@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { getEventDateRange, getEventTiming, getOccurrenceReference } from '@/domain/calendarEvent';
-import { moveTimingToDate } from '@/domain/eventSeries';
+import { moveTimingToDate } from '@/domain/events/eventSeries';
 import { addDays } from '@/domain/localDate';
 
 import { ALL_BACKENDS, DEVICE_BACKENDS } from './support/backends';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { buildCompanionLink, companionLinkTemplateSchema } from '@/domain/companionLink';
+import { buildCompanionLink, companionLinkTemplateSchema } from '@/domain/events/companionLink';
 
 import { buildTiming } from '../support/buildEvents';
 

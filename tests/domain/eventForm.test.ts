@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
-import { createEventFormSchema, getChangedFields } from '@/domain/eventForm';
-import { setEndTime, setStartDate, setStartTime, toggleAllDay } from '@/domain/eventTimingEdit';
-import { createRepeatValues } from '@/domain/repeatForm';
-import { findDefaultCalendar } from '@/domain/targetCalendar';
+import { createEventFormSchema, getChangedFields } from '@/domain/events/eventForm';
+import { setEndTime, setStartDate, setStartTime, toggleAllDay } from '@/domain/events/eventTimingEdit';
+import { createRepeatValues } from '@/domain/events/repeatForm';
+import { findDefaultCalendar } from '@/domain/events/targetCalendar';
 
 import { buildTiming } from '../support/buildEvents';
 

@@ -1,7 +1,7 @@
-import { getEventTimeLines } from '@/domain/eventTimeLines';
+import { getEventTimeLines } from '@/domain/events/eventTimeLines';
+import { describeReminders, parseReminderMinutes } from '@/domain/events/reminders';
+import { describeRecurrence } from '@/domain/events/repeatDescription';
 import { createFormatters } from '@/domain/formatters';
-import { describeReminders, parseReminderMinutes } from '@/domain/reminders';
-import { describeRecurrence } from '@/domain/repeatDescription';
 
 import { buildTiming } from '../support/buildEvents';
 

@@ -1,5 +1,5 @@
-import { moveFutureOverlays, moveOccurrenceOverlay, toEventColors } from '@/domain/eventOverlay';
-import { copyOverlaysToContinuation } from '@/domain/seriesOverlays';
+import { moveFutureOverlays, moveOccurrenceOverlay, toEventColors } from '@/domain/events/eventOverlay';
+import { copyOverlaysToContinuation } from '@/domain/events/seriesOverlays';
 import { getOverlayColor } from '@/domain/visibleEvent';
 
 import { buildTiming } from '../support/buildEvents';

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
-import { getRemainingRule, listOccurrenceDates } from '@/domain/eventSeries';
+import { getRemainingRule, listOccurrenceDates } from '@/domain/events/eventSeries';
+import { compareSeries } from '@/domain/events/seriesComparison';
 import { addDays } from '@/domain/localDate';
-import { compareSeries } from '@/domain/seriesComparison';
 import { getZonedDayStartMs, getZonedTime } from '@/domain/zonedTime';
 
 import { buildRule } from '../calendarStore/support/calendarFixtures';

@@ -6,7 +6,7 @@ import {
   type EventTiming,
   type OccurrenceReference,
 } from '@/domain/calendarEvent';
-import { listOccurrenceDates, moveTimingToDate } from '@/domain/eventSeries';
+import { listOccurrenceDates, moveTimingToDate } from '@/domain/events/eventSeries';
 import {
   addDays,
   getDayOffset,

@@ -1,4 +1,4 @@
-import { getRemainingRule } from '@/domain/eventSeries';
+import { getRemainingRule } from '@/domain/events/eventSeries';
 import { addDays, getDayOffset, type LocalDate } from '@/domain/localDate';
 import type { RepeatRule } from '@/domain/repeatRule';
 import type { EventChanges, WriteScope } from '@/services/calendarStore';

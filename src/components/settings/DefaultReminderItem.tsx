@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { ListItem } from '@/components/ui/ListItem';
 import { OptionSheet } from '@/components/ui/OptionSheet';
-import { formatReminder, REMINDER_PRESET_MINUTES } from '@/domain/reminders';
+import { formatReminder, REMINDER_PRESET_MINUTES } from '@/domain/events/reminders';
 import { useNotificationPermission } from '@/state/notificationPermission';
 import { useSetting, useUpdateSettings } from '@/state/settings';
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { companionLinkTemplateSchema } from '../companionLink';
+import { companionLinkTemplateSchema } from '../events/companionLink';
 import { MAX_GOAL_THEME_LENGTH } from '../goalTheme';
 import { isLocalDate } from '../localDate';
 import { PERIOD_SCOPES, type PeriodScope } from '../periodKey';

@@ -9,8 +9,8 @@ import {
   setOverlay,
   setSeriesOverlay,
   type ColorChoice,
-} from '@/domain/eventOverlay';
-import { copyOverlaysToContinuation, removeOrphanedOverlays } from '@/domain/seriesOverlays';
+} from '@/domain/events/eventOverlay';
+import { copyOverlaysToContinuation, removeOrphanedOverlays } from '@/domain/events/seriesOverlays';
 import type { EventChanges, EventInput, WriteScope } from '@/services/calendarStore';
 
 import type { AppContextValue } from '../appContext';

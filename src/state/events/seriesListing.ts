@@ -1,6 +1,6 @@
 import { getEventDateRange, type CalendarEvent } from '@/domain/calendarEvent';
+import type { ListingComparison } from '@/domain/events/seriesOverlays';
 import { addMonths } from '@/domain/localDate';
-import type { ListingComparison } from '@/domain/seriesOverlays';
 
 import type { AppContextValue } from '../appContext';
 import { getOverlayStore } from '../overlays';

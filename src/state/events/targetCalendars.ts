@@ -1,6 +1,6 @@
 import { EVENT_SWATCHES } from '@/constants/eventColors';
 import type { DeviceCalendar } from '@/domain/calendarEvent';
-import { filterTargetCalendars, findDefaultCalendar } from '@/domain/targetCalendar';
+import { filterTargetCalendars, findDefaultCalendar } from '@/domain/events/targetCalendar';
 
 import type { AppContextValue } from '../appContext';
 import { refreshCalendarData, useCalendarAccess } from '../calendarAccess';

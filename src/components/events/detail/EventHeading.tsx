@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { CalendarDot } from '@/components/ui/CalendarDot';
 import { spacing } from '@/constants/tokens';
 import type { DeviceCalendar } from '@/domain/calendarEvent';
-import { getEventTimeLines } from '@/domain/eventTimeLines';
+import { getEventTimeLines } from '@/domain/events/eventTimeLines';
 import type { VisibleEvent } from '@/domain/visibleEvent';
 import { useFormatters } from '@/state/display';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { TotalsBar, type TotalsBarItem } from '@/components/ui/TotalsBar';
-import { formatEventDuration } from '@/domain/eventTimeLines';
+import { formatEventDuration } from '@/domain/events/eventTimeLines';
 import { formatDuration } from '@/domain/timeFormat';
 import { getEventCost } from '@/domain/totals';
 import type { VisibleEvent } from '@/domain/visibleEvent';

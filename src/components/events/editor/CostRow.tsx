@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { createThemedStyles } from '@/components/ui/theme';
 import { MIN_TARGET_SIZE, spacing } from '@/constants/tokens';
 import type { EventTiming } from '@/domain/calendarEvent';
-import { formatEventDuration } from '@/domain/eventTimeLines';
+import { formatEventDuration } from '@/domain/events/eventTimeLines';
 import { MINUTES_PER_HOUR } from '@/domain/time';
 import { getDurationCost, getEventCost } from '@/domain/totals';
 import type { CalendarRole } from '@/domain/visibleEvent';

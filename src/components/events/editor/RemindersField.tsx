@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
 import { ListItem } from '@/components/ui/ListItem';
-import { describeReminders } from '@/domain/reminders';
+import { describeReminders } from '@/domain/events/reminders';
 import { useNotificationPermission } from '@/state/notificationPermission';
 
 import { RemindersSheet } from './RemindersSheet';

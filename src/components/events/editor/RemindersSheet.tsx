@@ -14,7 +14,7 @@ import {
   parseReminderMinutes,
   REMINDER_PRESET_MINUTES,
   sortReminders,
-} from '@/domain/reminders';
+} from '@/domain/events/reminders';
 import { formatCount } from '@/domain/text';
 
 interface RemindersSheetProps {

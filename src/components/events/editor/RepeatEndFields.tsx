@@ -7,7 +7,7 @@ import { TextField } from '@/components/ui/TextField';
 import { createThemedStyles } from '@/components/ui/theme';
 import { radii, spacing } from '@/constants/tokens';
 import type { EventTiming } from '@/domain/calendarEvent';
-import { ENDLESS_ALL_DAY_MESSAGE, getRepeatLastDate, type RepeatValues } from '@/domain/repeatForm';
+import { ENDLESS_ALL_DAY_MESSAGE, getRepeatLastDate, type RepeatValues } from '@/domain/events/repeatForm';
 
 import { DateTimeRow } from './DateTimeRow';
 

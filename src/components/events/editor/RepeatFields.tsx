@@ -4,8 +4,8 @@ import { useController, useWatch } from 'react-hook-form';
 import { ItemError } from '@/components/ui/ItemError';
 import { ListItem } from '@/components/ui/ListItem';
 import { OptionSheet, type SheetOption } from '@/components/ui/OptionSheet';
-import { describeInterval } from '@/domain/repeatDescription';
-import { REPEAT_PRESET_NAMES, REPEAT_PRESETS, type RepeatValues } from '@/domain/repeatForm';
+import { describeInterval } from '@/domain/events/repeatDescription';
+import { REPEAT_PRESET_NAMES, REPEAT_PRESETS, type RepeatValues } from '@/domain/events/repeatForm';
 import { useServices } from '@/state/appContext';
 
 import { RepeatEndFields } from './RepeatEndFields';

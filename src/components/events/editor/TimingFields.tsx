@@ -12,7 +12,7 @@ import {
   setStartDate,
   setStartTime,
   toggleAllDay,
-} from '@/domain/eventTimingEdit';
+} from '@/domain/events/eventTimingEdit';
 import { toLocalDate } from '@/domain/localDate';
 import { getMinuteOfDay } from '@/domain/time';
 import type { CalendarRole } from '@/domain/visibleEvent';

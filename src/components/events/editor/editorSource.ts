@@ -1,8 +1,8 @@
 import { getEventTiming, type EventTiming } from '@/domain/calendarEvent';
-import type { EventFormValues } from '@/domain/eventForm';
+import type { EventFormValues } from '@/domain/events/eventForm';
+import { sortReminders } from '@/domain/events/reminders';
+import { createRepeatValues } from '@/domain/events/repeatForm';
 import { toPlainNotes } from '@/domain/notes';
-import { sortReminders } from '@/domain/reminders';
-import { createRepeatValues } from '@/domain/repeatForm';
 import { findNextFreeHour } from '@/domain/todos/nextFreeHour';
 import { getOverlayColor } from '@/domain/visibleEvent';
 import type { EventDraft } from '@/navigation/routes';

@@ -1,6 +1,6 @@
 import { getOccurrenceReference, type CalendarEvent, type DeviceCalendar } from '@/domain/calendarEvent';
-import { getChangedFields, toEventFields, type EventFormValues } from '@/domain/eventForm';
-import type { ColorChoice } from '@/domain/eventOverlay';
+import { getChangedFields, toEventFields, type EventFormValues } from '@/domain/events/eventForm';
+import type { ColorChoice } from '@/domain/events/eventOverlay';
 import { getCalendarRole } from '@/domain/visibleEvent';
 import type { EventChanges, EventDetails, WriteScope } from '@/services/calendarStore';
 import type { AppContextValue } from '@/state/appContext';

@@ -5,7 +5,7 @@ import { useForm, useWatch, type Control } from 'react-hook-form';
 
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import { getOccurrenceReference, type CalendarEvent, type DeviceCalendar } from '@/domain/calendarEvent';
-import { createEventFormSchema, getChangedFields, type EventFormValues } from '@/domain/eventForm';
+import { createEventFormSchema, getChangedFields, type EventFormValues } from '@/domain/events/eventForm';
 import type { RootStackParams } from '@/navigation/routes';
 import { useAppContext } from '@/state/appContext';
 import { useTargetCalendars } from '@/state/events/targetCalendars';

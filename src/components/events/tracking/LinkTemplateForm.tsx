@@ -14,7 +14,7 @@ import {
   COMPANION_PLACEHOLDERS,
   companionLinkTemplateSchema,
   type CompanionPlaceholder,
-} from '@/domain/companionLink';
+} from '@/domain/events/companionLink';
 import { useSetting, useUpdateSettings } from '@/state/settings';
 import { useShowToast } from '@/state/toast';
 

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import type { CalendarEvent } from '@/domain/calendarEvent';
-import { buildCompanionLink, DEFAULT_COMPANION } from '@/domain/companionLink';
+import { buildCompanionLink, DEFAULT_COMPANION } from '@/domain/events/companionLink';
 import type { Links } from '@/services/services';
 import { useServices } from '@/state/appContext';
 import { useSetting } from '@/state/settings';

@@ -1,5 +1,5 @@
 import type { OccurrenceReference } from '@/domain/calendarEvent';
-import { getRemainingRule } from '@/domain/eventSeries';
+import { getRemainingRule } from '@/domain/events/eventSeries';
 import { getDayOffset } from '@/domain/localDate';
 import type { RepeatRule } from '@/domain/repeatRule';
 import { getZonedTime } from '@/domain/zonedTime';

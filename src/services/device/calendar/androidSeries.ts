@@ -1,8 +1,8 @@
 import { getEventDateRange } from '@/domain/calendarEvent';
-import type { EventSeries } from '@/domain/eventSeries';
+import type { EventSeries } from '@/domain/events/eventSeries';
+import { compareSeries } from '@/domain/events/seriesComparison';
 import { addDays, getWeekday, isDateInRange, type DateRange, type LocalDate } from '@/domain/localDate';
 import type { EventRecurrence, RepeatFrequency } from '@/domain/repeatRule';
-import { compareSeries } from '@/domain/seriesComparison';
 import { getZonedTime, isKnownTimeZone } from '@/domain/zonedTime';
 
 import type { AndroidOccurrence } from './androidOccurrence';

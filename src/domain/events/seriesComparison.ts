@@ -1,5 +1,5 @@
+import { getDateParts, getWeekday, type DateRange, type LocalDate } from '../localDate';
 import { listOccurrenceDates, type EventSeries } from './eventSeries';
-import { getDateParts, getWeekday, type DateRange, type LocalDate } from './localDate';
 
 export interface SeriesComparison {
   /** True when the rule, less individually removed occurrences, produces the listed dates. */

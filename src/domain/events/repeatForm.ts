@@ -1,7 +1,7 @@
-import { getEventDateRange, type EventTiming } from './calendarEvent';
-import { addMonths, type LocalDate } from './localDate';
-import type { EventRecurrence, RepeatEnd, RepeatFrequency, RepeatRule } from './repeatRule';
-import { parseWholeNumber } from './wholeNumber';
+import { getEventDateRange, type EventTiming } from '../calendarEvent';
+import { addMonths, type LocalDate } from '../localDate';
+import type { EventRecurrence, RepeatEnd, RepeatFrequency, RepeatRule } from '../repeatRule';
+import { parseWholeNumber } from '../wholeNumber';
 
 export const REPEAT_PRESETS = {
   daily: { frequency: 'daily', interval: 1 },

@@ -1,9 +1,9 @@
-import { getEventDateRange, type EventTiming } from './calendarEvent';
-import type { Formatters } from './formatters';
-import { getDayOffset, toLocalDate } from './localDate';
-import { formatCount } from './text';
-import { getElapsedMinutes, getMinuteOfDay } from './time';
-import { formatDuration } from './timeFormat';
+import { getEventDateRange, type EventTiming } from '../calendarEvent';
+import type { Formatters } from '../formatters';
+import { getDayOffset, toLocalDate } from '../localDate';
+import { formatCount } from '../text';
+import { getElapsedMinutes, getMinuteOfDay } from '../time';
+import { formatDuration } from '../timeFormat';
 
 /** Returns the two lines that say when an event is: its date and its times, or its start and its end. */
 export function getEventTimeLines(timing: EventTiming, formatters: Formatters): [string, string] {

@@ -1,6 +1,6 @@
-import type { DeviceCalendar } from './calendarEvent';
-import type { Settings } from './settings';
-import { getCalendarRole, type CalendarRole } from './visibleEvent';
+import type { DeviceCalendar } from '../calendarEvent';
+import type { Settings } from '../settings';
+import { getCalendarRole, type CalendarRole } from '../visibleEvent';
 
 type TargetSettings = Pick<Settings, 'calendarRoles' | 'hiddenCalendarIds' | 'lastPlannedCalendarId'>;
 

@@ -1,7 +1,7 @@
-import { getEventDateRange, type EventTiming, type TimedTiming } from './calendarEvent';
+import { getEventDateRange, type EventTiming, type TimedTiming } from '../calendarEvent';
+import { addDays, getDayOffset, toInstantMs, toLocalDate, type LocalDate } from '../localDate';
+import { getMinuteOfDay, MINUTES_PER_DAY, MINUTES_PER_HOUR, MS_PER_DAY, MS_PER_HOUR } from '../time';
 import { moveTimingToDate } from './eventSeries';
-import { addDays, getDayOffset, toInstantMs, toLocalDate, type LocalDate } from './localDate';
-import { getMinuteOfDay, MINUTES_PER_DAY, MINUTES_PER_HOUR, MS_PER_DAY, MS_PER_HOUR } from './time';
 
 const DEFAULT_START_MINUTE = 9 * MINUTES_PER_HOUR;
 

@@ -1,4 +1,4 @@
-import { getEventDateRange, type EventTiming } from './calendarEvent';
+import { getEventDateRange, type EventTiming } from '../calendarEvent';
 import {
   addDays,
   addMonths,
@@ -9,9 +9,9 @@ import {
   toEpochDay,
   type DateRange,
   type LocalDate,
-} from './localDate';
-import type { RepeatRule } from './repeatRule';
-import { DAYS_PER_WEEK, MS_PER_DAY } from './time';
+} from '../localDate';
+import type { RepeatRule } from '../repeatRule';
+import { DAYS_PER_WEEK, MS_PER_DAY } from '../time';
 
 const MONTHS_PER_YEAR = 12;
 

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import { getEventTiming, type EventTiming } from './calendarEvent';
+import { getEventTiming, type EventTiming } from '../calendarEvent';
+import type { RepeatRule } from '../repeatRule';
 import { endsAfterStart } from './eventTimingEdit';
 import { getRepeatError, toRepeatRule, type RepeatValues } from './repeatForm';
-import type { RepeatRule } from './repeatRule';
 
 export interface EventFormValues {
   title: string;

@@ -1,4 +1,4 @@
-import type { CalendarEvent } from './calendarEvent';
+import type { CalendarEvent } from '../calendarEvent';
 import { moveFutureOverlays, removeEventOverlays, type EventOverlay } from './eventOverlay';
 
 /** The events of one calendar around a write to `event`. */

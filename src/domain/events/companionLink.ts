@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import type { EventTiming } from './calendarEvent';
-import { addDays, toInstantMs } from './localDate';
-import { toPlainNotes } from './notes';
+import type { EventTiming } from '../calendarEvent';
+import { addDays, toInstantMs } from '../localDate';
+import { toPlainNotes } from '../notes';
 
 export const DEFAULT_COMPANION = {
   name: 'Toggl Track',

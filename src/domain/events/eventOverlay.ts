@@ -4,10 +4,10 @@ import {
   getOccurrenceReference,
   type CalendarEvent,
   type OccurrenceReference,
-} from './calendarEvent';
+} from '../calendarEvent';
+import { addDays, getDayOffset, toLocalDate, type LocalDate } from '../localDate';
+import { getOverlayColor, type EventColors } from '../visibleEvent';
 import { moveTimingToDate } from './eventSeries';
-import { addDays, getDayOffset, toLocalDate, type LocalDate } from './localDate';
-import { getOverlayColor, type EventColors } from './visibleEvent';
 
 export interface EventOverlay {
   eventId: string;

@@ -1,9 +1,9 @@
-import { getShortWeekdayName, getWeekdayName } from './dateFormat';
-import { joinWithAnd } from './listFormat';
-import type { LocalDate } from './localDate';
-import type { EventRecurrence, RepeatEnd, RepeatFrequency, RepeatRule } from './repeatRule';
-import { formatCount } from './text';
-import { DAYS_PER_WEEK } from './time';
+import { getShortWeekdayName, getWeekdayName } from '../dateFormat';
+import { joinWithAnd } from '../listFormat';
+import type { LocalDate } from '../localDate';
+import type { EventRecurrence, RepeatEnd, RepeatFrequency, RepeatRule } from '../repeatRule';
+import { formatCount } from '../text';
+import { DAYS_PER_WEEK } from '../time';
 
 const FREQUENCY_UNITS: Record<RepeatFrequency, string> = {
   daily: 'day',

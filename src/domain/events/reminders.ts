@@ -1,9 +1,9 @@
-import { joinWithAnd } from './listFormat';
-import { MAX_REMINDER_MINUTES } from './settings';
-import { formatCount } from './text';
-import { DAYS_PER_WEEK, MINUTES_PER_DAY, MINUTES_PER_HOUR } from './time';
-import { formatDuration } from './timeFormat';
-import { parseWholeNumber } from './wholeNumber';
+import { joinWithAnd } from '../listFormat';
+import { MAX_REMINDER_MINUTES } from '../settings';
+import { formatCount } from '../text';
+import { DAYS_PER_WEEK, MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../time';
+import { formatDuration } from '../timeFormat';
+import { parseWholeNumber } from '../wholeNumber';
 
 export const MAX_REMINDER_COUNT = 5;
 
