@@ -25,7 +25,10 @@ arbitrateTimelineTouches();
 async function startPreview(): Promise<{ standIns: StandIns; services: Services }> {
   const options = readPreviewOptions();
   applyFontScale(options.fontScale);
+  const startMs = performance.now();
   const standIns = await createPreviewStandIns(options);
+  // The start-up benchmark subtracts this time.
+  performance.measure('standIns', { start: startMs });
   // Browser tests and benchmarks drive and inspect the stand-ins through this global.
   Object.assign(window, { standIns });
   return { standIns, services: { ...standIns, fileSharing: browserFileSharing } };
