@@ -46,12 +46,14 @@ export function useSeriesForecast(event: CalendarEvent): Total | null {
   const { calendarId, seriesId } = event;
   const range = { firstDate: today, lastDate: addDays(addMonths(today, FORECAST_MONTHS), -1) };
   const { data: occurrences } = useQuery({
-    queryKey: [CALENDAR_QUERY_ROOT, 'seriesOccurrences', seriesId, today],
+    queryKey: [CALENDAR_QUERY_ROOT, 'forecastEvents', calendarId, today],
     enabled: event.isRecurring && !event.isAllDay,
     queryFn: async () => {
       const { events, failedCalendarIds } = await calendarStore.listEvents([calendarId], range);
-      return failedCalendarIds.length > 0 ? null : events.filter((listed) => listed.seriesId === seriesId);
+      return failedCalendarIds.length > 0 ? null : events;
     },
+    // The series of one calendar share a listing.
+    select: (events) => events?.filter((listed) => listed.seriesId === seriesId),
   });
   if (!occurrences) return null;
   const countedEvents = occurrences.map((occurrence) => ({ ...occurrence, role: 'planned' as const }));
