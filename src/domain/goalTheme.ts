@@ -10,7 +10,7 @@ import {
 import { getPeriodKey, type PeriodScope } from './periodKey';
 import type { CalendarView } from './settings';
 import { countCodePoints, formatCount } from './text';
-import { DAYS_PER_WEEK } from './time';
+import { DAYS_PER_WEEK, MONTHS_PER_YEAR } from './time';
 
 /** In code points. */
 export const MAX_GOAL_THEME_LENGTH = 300;
@@ -45,8 +45,6 @@ export const SCOPE_LABELS: Record<PeriodScope, string> = {
   week: 'Week',
   day: 'Day',
 };
-
-const MONTHS_PER_YEAR = 12;
 
 function listFallbackScopes(view: CalendarView): PeriodScope[] {
   if (view === 'day') return ['day', 'week', 'year', 'life'];

@@ -1,5 +1,5 @@
-/** The code point of zero in the Arabic, Persian, Devanagari, Bengali, Thai, Myanmar and full-width digits. */
-const ZERO_CODE_POINTS = [0x0660, 0x06f0, 0x0966, 0x09e6, 0x0e50, 0x1040, 0xff10];
+/** The code point of zero in the Arabic, Persian, Devanagari, Bengali, Thai, Tibetan, Myanmar and full-width digits. */
+const ZERO_CODE_POINTS = [0x0660, 0x06f0, 0x0966, 0x09e6, 0x0e50, 0x0f20, 0x1040, 0xff10];
 const DIGITS_PER_SCRIPT = 10;
 
 function toAsciiDigit(character: string): string {

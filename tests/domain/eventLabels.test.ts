@@ -24,6 +24,8 @@ test.each([
 test.each([
   [' 45 ', 45],
   ['４５', 45],
+  ['٤٥', 45],
+  ['1’440', 1440],
   ['1,440', 1440],
   ['40320', 40_320],
 ])('the custom reminder %j is %i minutes', (text, minutes) => {

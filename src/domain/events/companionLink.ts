@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { EventTiming } from '../calendarEvent';
 import { addDays, toInstantMs } from '../localDate';
 import { toPlainNotes } from '../notes';
+import { MS_PER_SECOND } from '../time';
 
 export const DEFAULT_COMPANION = {
   name: 'Toggl Track',
@@ -19,7 +20,6 @@ type HandOffEvent = EventTiming & { title: string; notes: string };
 
 const MAX_TEMPLATE_LENGTH = 2000;
 const MAX_TEXT_CODE_POINTS = 1000;
-const MS_PER_SECOND = 1000;
 const PLACEHOLDER_PATTERN = /\{([^{}]*)\}/g;
 const SCHEME_PATTERN = /^([a-z][a-z\d+-]*(?:\.[a-z\d+-]+)*):/;
 /** These run code, read files, or call and message people instead of opening a tracker. */

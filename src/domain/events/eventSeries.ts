@@ -11,9 +11,7 @@ import {
   type LocalDate,
 } from '../localDate';
 import type { RepeatRule } from '../repeatRule';
-import { DAYS_PER_WEEK, MS_PER_DAY } from '../time';
-
-const MONTHS_PER_YEAR = 12;
+import { DAYS_PER_WEEK, MONTHS_PER_YEAR, MS_PER_DAY } from '../time';
 
 export interface EventSeries {
   firstDate: LocalDate;

@@ -6,6 +6,7 @@ import {
   type OccurrenceReference,
 } from '@/domain/calendarEvent';
 import type { RepeatRule } from '@/domain/repeatRule';
+import { MS_PER_SECOND } from '@/domain/time';
 import { getDeviceTimeZone, isKnownTimeZone } from '@/domain/zonedTime';
 import type { EventChanges } from '@/services/calendarStore';
 import { isAllDayToggle, omitUndefinedValues } from '@/services/calendarWriteRules';
@@ -16,7 +17,7 @@ import type { AndroidCalendarProvider, NativeEvent, NativeEventFields } from './
 import { replaceReminders } from './nativeAlarms';
 import { assertRemoved, isStillListed } from './nativeListing';
 import { toNativeRule } from './nativeRules';
-import { formatInstant, MS_PER_SECOND, toNativeDates } from './nativeTiming';
+import { formatInstant, toNativeDates } from './nativeTiming';
 
 interface NewRow {
   calendarId: string;

@@ -1,9 +1,10 @@
 import { addDays } from '@/domain/localDate';
 import type { RepeatEnd, RepeatFrequency, RepeatRule } from '@/domain/repeatRule';
+import { MS_PER_SECOND } from '@/domain/time';
 import { getZonedDayStartMs, getZonedTime } from '@/domain/zonedTime';
 
 import type { NativeRule } from './calendarProvider';
-import { formatInstant, MS_PER_SECOND, parseInstantMs } from './nativeTiming';
+import { formatInstant, parseInstantMs } from './nativeTiming';
 
 const FREQUENCIES: readonly RepeatFrequency[] = ['daily', 'weekly', 'monthly', 'yearly'];
 

@@ -7,25 +7,15 @@ import {
   toLocalDate,
   type LocalDate,
 } from '@/domain/localDate';
-import { MS_PER_DAY } from '@/domain/time';
+import { normalizeNumberText } from '@/domain/numberText';
+import { MS_PER_DAY, MS_PER_SECOND } from '@/domain/time';
 
 import type { NativeDate, NativeEventData } from './calendarProvider';
 
 /** iOS stores an all-day event at midnights of the device zone, Android at UTC midnights. */
 export type AllDayZone = 'device' | 'utc';
 
-export const MS_PER_SECOND = 1000;
-
-/** The code point of zero in the Arabic, Persian, Devanagari, Bengali, Tibetan and Myanmar scripts. */
-const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0xf20, 0x1040];
 const LAST_ASCII_CODE_POINT = 0x7f;
-const DIGIT_COUNT = 10;
-
-function toAsciiCharacter(character: string): string {
-  const codePoint = character.charCodeAt(0);
-  const zero = ZERO_CODE_POINTS.find((first) => codePoint >= first && codePoint < first + DIGIT_COUNT);
-  return zero === undefined ? character : String(codePoint - zero);
-}
 
 /** Android formats dates with the digits of the device locale. */
 export function parseInstantMs(date: NativeDate): number {
@@ -33,7 +23,7 @@ export function parseInstantMs(date: NativeDate): number {
     return date.getTime();
   }
   const isAscii = date.charCodeAt(0) <= LAST_ASCII_CODE_POINT;
-  return Date.parse(isAscii ? date : Array.from(date, toAsciiCharacter).join(''));
+  return Date.parse(isAscii ? date : normalizeNumberText(date));
 }
 
 /** The only text form that the native parsers of both platforms accept. */
