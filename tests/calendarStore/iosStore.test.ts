@@ -6,6 +6,7 @@ import {
   buildReference,
   buildTiming,
   listEvents,
+  listStarts,
   toRestrictions,
 } from './support/calendarFixtures';
 
@@ -84,6 +85,41 @@ test.each([
   const options = await store.getUpdateScopes(addSeries({ weekdays: [1] }), { timing: buildTiming(start) });
 
   expect(toRestrictions(options)).toEqual({ thisEvent: null, futureEvents: restriction });
+});
+
+describe('a series that ends at the start of its last occurrence', () => {
+  const endDate = '2027-05-24T13:00:00.000Z';
+
+  test.each([
+    ['2027-05-17 11:00', ['05-17 11:00', '05-24 11:00']],
+    ['2027-05-17 08:00', ['05-17 08:00', '05-24 08:00']],
+    ['2027-05-19 09:00', ['05-19 09:00', '05-26 09:00']],
+  ])('it keeps that occurrence when future events move to %s', async (start, expectedStarts) => {
+    const reference = addSeries({}, { rule: { frequency: 'weekly', interval: 1, endDate } });
+
+    await store.updateEvent(reference, { timing: buildTiming(start) }, 'futureEvents');
+
+    expect(await listStarts(store)).toEqual(['05-03 09:00', '05-10 09:00', ...expectedStarts]);
+  });
+
+  test.each([
+    ['2027-05-17 11:00', 'ruleChange'],
+    ['2027-05-17 08:00', null],
+  ])('with a custom rule, moving future events to %s has the restriction %s', async (start, restriction) => {
+    const rule = { frequency: 'weekly', interval: 1, weekdays: [1, 3], endDate };
+
+    const options = await store.getUpdateScopes(addSeries({}, { rule }), { timing: buildTiming(start) });
+
+    expect(toRestrictions(options).futureEvents).toBe(restriction);
+  });
+});
+
+test('an all-day event that becomes timed has the chosen times', async () => {
+  const reference = buildReference(addEvent({ timing: buildAllDayTiming('2027-05-03') }), '2027-05-03');
+
+  await store.updateEvent(reference, { timing: buildTiming('2027-05-03 14:00') }, 'thisEvent');
+
+  expect(await listEvents(store)).toMatchObject([buildTiming('2027-05-03 14:00')]);
 });
 
 test('a detached occurrence can only be deleted alone', async () => {

@@ -25,6 +25,17 @@ function getEndMs(item, startMs) {
   return getAllDayEndMs(getWallClockDay(startMs, item) + dayCount, item);
 }
 
+/** The library sets the dates first, while the event is still all-day. */
+function roundAllDayDates(item, { startMs, endMs }) {
+  if (!item.allDay || startMs === undefined) {
+    return {};
+  }
+  return {
+    startMs: fromWallClockMs(getWallClockDay(startMs, item) * DAY_MS, getZone(item)),
+    endMs: getAllDayEndMs(getWallClockDay(endMs, item), item),
+  };
+}
+
 function listStarts(item, limitMs) {
   return item.rule ? expandRule({ ...item, timeZone: getZone(item) }, limitMs) : [item.startMs];
 }
@@ -135,7 +146,12 @@ export class SimulatedIosProvider extends SimulatedProvider {
   save({ item, startMs }, properties, isFutureSpan) {
     if (!item.rule) {
       const isMove = properties.calendarId && properties.calendarId !== item.calendarId;
-      return Object.assign(item, properties, isMove && { id: this.createId() });
+      return Object.assign(
+        item,
+        properties,
+        roundAllDayDates(item, properties),
+        isMove && { id: this.createId() },
+      );
     }
     const copy = { ...item, startMs, endMs: getEndMs(item, startMs), excludedStarts: [], ...properties };
     const isDayChange = getWallClockDay(copy.startMs, item) !== getWallClockDay(startMs, item);

@@ -1,12 +1,12 @@
 import { getOccurrenceReference, type EventTiming, type OccurrenceReference } from '@/domain/calendarEvent';
 import { getDeviceTimeZone } from '@/domain/zonedTime';
-import type { CalendarStore, EventChanges, WriteRestriction, WriteScope } from '@/services/calendarStore';
+import type { CalendarStore, EventChanges, WriteScope } from '@/services/calendarStore';
 import { isAllDayToggle, isDateChange, omitUndefinedValues } from '@/services/calendarWriteRules';
 
 import type { LoadedOccurrence, WritePlan } from './calendarPlatform';
 import type { IosCalendarProvider, NativeAlarm, NativeEvent, NativeEventFields } from './calendarProvider';
 import { DeviceCalendarStore } from './DeviceCalendarStore';
-import { hasPinnedDays, readIosRecurrence } from './iosRecurrence';
+import { getRuleAfterMove, hasPinnedDays, readIosRecurrence } from './iosRecurrence';
 import { readAlarms, replaceReminders } from './nativeAlarms';
 import { assertRemoved, type ListedOccurrence } from './nativeListing';
 import { toNativeRule } from './nativeRules';
@@ -40,36 +40,43 @@ function applyScope(event: NativeEvent, scope: WriteScope): NativeEvent {
   return scope === 'futureEvents' ? event.getOccurrenceSync({ futureEvents: true }) : event;
 }
 
-function getFutureRestriction(occurrence: ListedOccurrence, changes: EventChanges): WriteRestriction | null {
+async function saveChanges(
+  { nativeEvent, event }: ListedOccurrence,
+  changes: EventChanges,
+  scope: WriteScope,
+): Promise<OccurrenceReference> {
+  const target = applyScope(nativeEvent, scope);
+  const toggledTiming = isAllDayToggle(event, changes) ? changes.timing : undefined;
+  await target.update({
+    ...toNativeFields(changes, nativeEvent.alarms ?? []),
+    ...(toggledTiming && getZoneFields(toggledTiming)),
+  });
+  // The library sets the dates before `allDay`, so EventKit may have rounded them to whole days.
+  if (toggledTiming && !toggledTiming.isAllDay) {
+    await target.update(toNativeDates(toggledTiming, 'device'));
+  }
+  return readReference(target);
+}
+
+function planFutureUpdate(
+  occurrence: ListedOccurrence,
+  changes: EventChanges,
+): WritePlan<OccurrenceReference> {
   const { recurrenceRule, isDetached } = occurrence.nativeEvent;
   if (isDetached || !recurrenceRule) {
     return 'detachedOccurrence';
   }
-  if (changes.repeatRule !== undefined) {
-    return readIosRecurrence(occurrence)?.isCustom ? 'ruleChange' : null;
-  }
+  const keepsRule = changes.repeatRule === undefined;
   // EventKit may answer such a move by detaching the one occurrence.
-  return hasPinnedDays(recurrenceRule) && isDateChange(occurrence.event, changes) ? 'pinnedDays' : null;
-}
-
-function planUpdate(
-  occurrence: ListedOccurrence,
-  changes: EventChanges,
-  scope: WriteScope,
-): WritePlan<OccurrenceReference> {
-  const { nativeEvent, event } = occurrence;
-  const restriction = scope === 'futureEvents' ? getFutureRestriction(occurrence, changes) : null;
-  if (restriction) {
-    return restriction;
+  if (keepsRule && hasPinnedDays(recurrenceRule) && isDateChange(occurrence.event, changes)) {
+    return 'pinnedDays';
   }
-  return async () => {
-    const target = applyScope(nativeEvent, scope);
-    await target.update({
-      ...toNativeFields(changes, nativeEvent.alarms ?? []),
-      ...(changes.timing && isAllDayToggle(event, changes) && getZoneFields(changes.timing)),
-    });
-    return readReference(target);
-  };
+  const repeatRule =
+    keepsRule && changes.timing ? getRuleAfterMove(occurrence, changes.timing) : changes.repeatRule;
+  if (repeatRule !== undefined && readIosRecurrence(occurrence)?.isCustom) {
+    return 'ruleChange';
+  }
+  return () => saveChanges(occurrence, { ...changes, repeatRule }, 'futureEvents');
 }
 
 function planDeletion(
@@ -107,7 +114,10 @@ async function loadOccurrence(
       recurrence: readIosRecurrence(occurrence),
       ...readAlarms(nativeEvent.alarms ?? []),
     }),
-    planUpdate: async (changes, scope) => planUpdate(occurrence, changes, scope),
+    planUpdate: async (changes, scope) =>
+      scope === 'futureEvents'
+        ? planFutureUpdate(occurrence, changes)
+        : () => saveChanges(occurrence, changes, scope),
     planDeletion: async (scope) => planDeletion(provider, occurrence, scope),
   };
 }

@@ -1,12 +1,13 @@
-import { getEventDateRange } from '@/domain/calendarEvent';
-import { getDateParts, getWeekday, type LocalDate } from '@/domain/localDate';
-import type { EventRecurrence } from '@/domain/repeatRule';
+import { getEventDateRange, type EventTiming } from '@/domain/calendarEvent';
+import { getRemainingRule } from '@/domain/events/eventSeries';
+import { getDateParts, getDayOffset, getWeekday, type LocalDate } from '@/domain/localDate';
+import type { EventRecurrence, RepeatRule } from '@/domain/repeatRule';
 import { getDeviceTimeZone } from '@/domain/zonedTime';
 
-import type { NativeRule } from './calendarProvider';
+import type { NativeDate, NativeRule } from './calendarProvider';
 import type { ListedOccurrence } from './nativeListing';
 import { readRule } from './nativeRules';
-import { parseInstantMs } from './nativeTiming';
+import { parseInstantMs, toNativeDates } from './nativeTiming';
 
 function listRuleWeekdays({ daysOfTheWeek }: NativeRule): number[] {
   return (daysOfTheWeek ?? []).map(({ dayOfTheWeek }) => dayOfTheWeek - 1).sort((a, b) => a - b);
@@ -53,4 +54,30 @@ export function readIosRecurrence({ nativeEvent, event }: ListedOccurrence): Eve
     isCustom: !rule || !isImpliedByDate(nativeRule, firstDate),
     weekdays: rule?.frequency === 'weekly' ? weekdays : [],
   };
+}
+
+function getLastDate(rule: RepeatRule | null): LocalDate | null {
+  return rule?.end.type === 'date' ? rule.end.lastDate : null;
+}
+
+/**
+ * The end of a rule is an instant that does not move with the series, so a move to `timing` can drop the last
+ * occurrence or add one. Returns the rule that prevents this, or undefined when the stored rule already does.
+ */
+export function getRuleAfterMove(
+  { nativeEvent, event }: ListedOccurrence,
+  timing: EventTiming,
+): RepeatRule | undefined {
+  const nativeRule = nativeEvent.recurrenceRule;
+  const readRuleAt = (startDate: NativeDate): RepeatRule | null =>
+    nativeRule ? readRule(nativeRule, parseInstantMs(startDate), getDeviceTimeZone()) : null;
+  const rule = readRuleAt(nativeEvent.startDate);
+  if (rule?.end.type !== 'date') {
+    return undefined;
+  }
+  const { firstDate } = getEventDateRange(event);
+  const dayOffset = getDayOffset(firstDate, getEventDateRange(timing).firstDate);
+  const movedRule = getRemainingRule({ firstDate, rule }, firstDate, dayOffset);
+  const unchangedRule = readRuleAt(toNativeDates(timing, 'device').startDate);
+  return getLastDate(unchangedRule) === getLastDate(movedRule) ? undefined : movedRule;
 }
