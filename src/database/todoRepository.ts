@@ -54,8 +54,7 @@ function saveTodos(writer: Writer, todos: readonly TodoRecord[]): void {
   writer.insert(todoFoldersTable).select(selectRows(todoFoldersTable, links)).run();
 }
 
-function insertTodos(writer: Writer, todos: readonly TodoRecord[], { checks, skips }: TodoHistoryRows): void {
-  saveTodos(writer, todos);
+function insertHistory(writer: Writer, { checks, skips }: TodoHistoryRows): void {
   writer.insert(todoChecksTable).select(selectRows(todoChecksTable, checks)).run();
   writer.insert(todoSkipsTable).select(selectRows(todoSkipsTable, skips)).run();
 }
@@ -66,27 +65,25 @@ export function replaceTodoData(writer: Writer, data: TodoData): void {
     writer.delete(table).run();
   }
   saveFolders(writer, data.folders);
-  insertTodos(writer, data.todos, data);
+  saveTodos(writer, data.todos);
+  insertHistory(writer, data);
 }
 
-/** Writes all of `change` or, when it breaks a limit or a tree, throws and writes nothing. */
-export function writeTodoChange(database: Database, change: TodoChange): void {
+/** Writes all of `change` and `addedHistory` or, when they break a limit or a tree, throws and writes nothing. */
+export function writeTodoChange(
+  database: Database,
+  change: TodoChange,
+  addedHistory?: TodoHistoryRows,
+): void {
   const { savedFolders = [], savedTodos = [], deletedFolderIds = [], deletedTodoIds = [] } = change;
   database.transaction((transaction) => {
     // Saving comes first, because it moves the surviving children out of reach of the cascading deletes.
     saveFolders(transaction, savedFolders);
     saveTodos(transaction, savedTodos);
+    if (addedHistory) insertHistory(transaction, addedHistory);
     transaction.delete(todosTable).where(isInList(todosTable.id, deletedTodoIds)).run();
     transaction.delete(foldersTable).where(isInList(foldersTable.id, deletedFolderIds)).run();
   });
-}
-
-export function restoreTodos(
-  database: Database,
-  todos: readonly TodoRecord[],
-  history: TodoHistoryRows,
-): void {
-  database.transaction((transaction) => insertTodos(transaction, todos, history));
 }
 
 export function writeSortIndexes(database: Database, changes: SortIndexChanges): void {

@@ -3,7 +3,6 @@ import { readHistoryRows, readTodoData, readTodoSnapshot } from '@/database/todo
 import {
   prepareStatusWriter,
   replaceTodoData,
-  restoreTodos,
   writeSortIndexes,
   writeTodoChange,
 } from '@/database/todoRepository';
@@ -174,7 +173,7 @@ describe('with the demo data', () => {
     const todos = ROUTINE_IDS.map(readTodo);
     writeTodoChange(database, { deletedTodoIds: ROUTINE_IDS });
 
-    restoreTodos(database, todos, history);
+    writeTodoChange(database, { savedTodos: todos }, history);
 
     expect(readTodoData(database)).toEqual(dataBefore);
   });

@@ -1,6 +1,7 @@
 import { createDateFormatter } from '@/domain/dateFormat';
 import { toInstantMs } from '@/domain/localDate';
 import { findNextFreeHour } from '@/domain/todos/nextFreeHour';
+import { calculateStreak } from '@/domain/todos/streak';
 import { applyFormValues, getFormValues, getNewFormValues, todoFormSchema } from '@/domain/todos/todoForm';
 import { formatSchedule } from '@/domain/todos/todoLabels';
 import { folderNameSchema } from '@/domain/todos/todoLimits';
@@ -9,6 +10,7 @@ import { getTodoStatus } from '@/domain/todos/todoStatus';
 import { buildHabit, buildTodo } from '../support/todoBuilders';
 
 const TODAY = '2027-01-13';
+const LABEL_CONTEXT = { today: TODAY, firstWeekday: 'mon', formatters: createDateFormatter(1) };
 
 function parseForm(fields) {
   return todoFormSchema.safeParse({ ...getNewFormValues({}, TODAY), title: 'Read', ...fields });
@@ -58,6 +60,29 @@ describe('editing', () => {
     expect(editTodo(buildTodo('call', { dueDate: TODAY }), { recurrenceType: 'daily' }).dueDate).toBeNull();
   });
 
+  test('a checked todo that starts to repeat keeps its check on that date', () => {
+    const todo = editTodo(buildTodo('call', { completedDate: TODAY }), { recurrenceType: 'daily' });
+
+    expect(todo).toMatchObject({ completedDate: null, checkedDates: [TODAY] });
+  });
+
+  describe('a habit that is checked today and then due on weekends only', () => {
+    const checkedHabit = { ...habit, checkedDates: ['2027-01-12', TODAY] };
+    const weekendHabit = editTodo(checkedHabit, { recurrenceType: 'weekends' });
+
+    test('keeps today in its streak', () => {
+      expect(calculateStreak(weekendHabit, '2027-01-15')).toBe(2);
+    });
+
+    test('shows the new recurrence today', () => {
+      expect(formatSchedule(weekendHabit, TODAY, LABEL_CONTEXT)).toBe('Weekends');
+    });
+
+    test('shows the former recurrence on a past date', () => {
+      expect(formatSchedule(weekendHabit, '2027-01-12', LABEL_CONTEXT)).toBe('Every day');
+    });
+  });
+
   test('choosing a recurrence resumes a stopped habit', () => {
     const resumedHabit = editTodo(buildTodo('read', { isStopped: true }), { recurrenceType: 'daily' });
 
@@ -76,9 +101,7 @@ describe('formatSchedule', () => {
     ['Skipped · Every day', buildHabit('todo', {}, { skippedDates: [TODAY] })],
     ['No longer repeats', buildTodo('todo', { isStopped: true })],
   ])('it gives "%s"', (expectedText, todo) => {
-    const context = { today: TODAY, firstWeekday: 'mon', formatters: createDateFormatter(1) };
-
-    expect(formatSchedule(todo, TODAY, context)).toBe(expectedText);
+    expect(formatSchedule(todo, TODAY, LABEL_CONTEXT)).toBe(expectedText);
   });
 });
 

@@ -1,3 +1,4 @@
+import { groupBy } from '../groupBy';
 import { toLocalDate } from '../localDate';
 import type { Backup } from './backupContents';
 import { BACKUP_FORMAT, BACKUP_VERSION } from './backupSchema';
@@ -7,8 +8,8 @@ export function getBackupFileName(exportedMs: number): string {
 }
 
 export function serializeBackup({ exportedMs, contents }: Backup): string {
-  const checksByTodoId = Map.groupBy(contents.checks, (check) => check.todoId);
-  const skipsByTodoId = Map.groupBy(contents.skips, (skip) => skip.todoId);
+  const checksByTodoId = groupBy(contents.checks, (check) => check.todoId);
+  const skipsByTodoId = groupBy(contents.skips, (skip) => skip.todoId);
   const json = JSON.stringify({
     format: BACKUP_FORMAT,
     version: BACKUP_VERSION,

@@ -73,9 +73,15 @@ export function hasPastHistory({ checkedDates, skippedDates }: TodoHistory, toda
   return (checkedDates[0] ?? today) < today || (skippedDates[0] ?? today) < today;
 }
 
+/** Returns whether `recurrence` would take today's check out of the streak. */
+function isCheckDisplaced(todo: TodoHistory, recurrence: Recurrence | null, today: LocalDate): boolean {
+  return recurrence !== null && includesDate(todo.checkedDates, today) && !isDueOnDate(recurrence, today);
+}
+
 /**
  * Returns the periods after a change to `recurrence`, which is null for none. Once a todo has past checks,
- * its past dates keep the recurrence that was in force, so that the streak survives.
+ * its past dates keep the recurrence that was in force, so that the streak survives. So does a checked today
+ * on which `recurrence` is not due.
  */
 export function changeRecurrence(
   todo: TodoHistory,
@@ -84,8 +90,9 @@ export function changeRecurrence(
 ): readonly RecurrencePeriod[] {
   if (isSameRecurrence(getCurrentRecurrence(todo), recurrence)) return todo.recurrencePeriods;
 
-  const pastPeriods = hasPastHistory(todo, today)
-    ? endPeriods(todo.recurrencePeriods, addDays(today, -1))
+  const changeDate = isCheckDisplaced(todo, recurrence, today) ? addDays(today, 1) : today;
+  const pastPeriods = hasPastHistory(todo, changeDate)
+    ? endPeriods(todo.recurrencePeriods, addDays(changeDate, -1))
     : [];
   if (recurrence === null) return pastPeriods;
 
@@ -95,7 +102,7 @@ export function changeRecurrence(
 
   // A start date that moved before the history adds due dates there.
   const earlierPeriods = endPeriods([period], addDays(firstPastDate, -1));
-  const firstDate = period.startDate > today ? period.startDate : today;
+  const firstDate = period.startDate > changeDate ? period.startDate : changeDate;
   return [...earlierPeriods, ...pastPeriods, { ...period, firstDate }];
 }
 

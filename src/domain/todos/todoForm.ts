@@ -3,8 +3,10 @@ import { z } from 'zod';
 import type { LocalDate } from '../localDate';
 import { RECURRENCE_TYPES, type Recurrence } from '../todoRecurrence';
 import { changeRecurrence, getCurrentRecurrence } from './recurrencePeriods';
+import { setDateIncluded } from './sortedDates';
 import { PRIORITIES, type Todo } from './todo';
 import { todoNotesSchema, todoTitleSchema } from './todoLimits';
+import { getRecordedStatus } from './todoStatus';
 
 export const NO_WEEKDAY_MESSAGE = 'Choose at least one day';
 
@@ -82,6 +84,11 @@ export function getFormValues(todo: Todo, today: LocalDate): TodoFormValues {
   };
 }
 
+/** Adds or removes a weekday or a folder id. The fixed order keeps a form that is toggled twice unchanged. */
+export function toggleSortedItem<Item>(items: readonly Item[], item: Item): Item[] {
+  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item].sort();
+}
+
 export function getFormRecurrence({
   recurrenceType,
   weekdays,
@@ -96,11 +103,21 @@ export function getFormRecurrence({
   };
 }
 
+/** Turns the single check of a one-time todo into a dated one, unless that date already has a record. */
+function convertCompletion(todo: Todo): Partial<Todo> {
+  const { completedDate, checkedDates } = todo;
+  if (completedDate === null || getRecordedStatus(todo, completedDate) !== 'unchecked') {
+    return { completedDate: null };
+  }
+  return { completedDate: null, checkedDates: setDateIncluded(checkedDates, completedDate, true) };
+}
+
 /** Returns `todo` with the edited `values`. Choosing a recurrence resumes a stopped habit. */
 export function applyFormValues(todo: Todo, values: TodoFormValues, today: LocalDate): Todo {
   const recurrence = getFormRecurrence(values);
   return {
     ...todo,
+    ...(recurrence && convertCompletion(todo)),
     title: values.title,
     notes: values.notes,
     priority: values.priority,

@@ -84,7 +84,9 @@ export function formatSchedule(todo: Todo, date: LocalDate, context: LabelContex
     return todo.dueDate === null ? null : `Due ${formatRelativeDate(todo.dueDate, context)}`;
   }
   const status = getTodoStatus(todo, date);
-  const recurrence = findPeriodOnDate(todo, date) ?? getCurrentRecurrence(todo);
+  const period = findPeriodOnDate(todo, date);
+  const currentPeriod = getCurrentRecurrence(todo);
+  const recurrence = (date < context.today ? period : currentPeriod) ?? period ?? currentPeriod;
   if (status === 'stopped' || recurrence === null) return 'No longer repeats';
 
   const label = formatRecurrence(recurrence, context.firstWeekday);

@@ -14,17 +14,19 @@ function limitLength(schema: z.ZodString, maxLength: number): z.ZodString {
   });
 }
 
+/** SQLite ends a text at a null character, and turns half of a surrogate pair into three characters. */
+const storableTextSchema = z.string().overwrite((text) => text.replaceAll('\0', '').toWellFormed());
+
 /** Pasted text can hold line breaks, which a one-line value replaces with spaces. */
 function createLineSchema(emptyMessage: string): z.ZodString {
-  return z
-    .string()
+  return storableTextSchema
     .overwrite((text) => text.replace(/[\r\n]+/g, ' '))
     .trim()
     .min(1, emptyMessage);
 }
 
 export const todoTitleSchema = limitLength(createLineSchema('Enter a title'), MAX_TITLE_LENGTH);
-export const todoNotesSchema = limitLength(z.string(), MAX_NOTES_LENGTH);
+export const todoNotesSchema = limitLength(storableTextSchema, MAX_NOTES_LENGTH);
 export const folderNameSchema = limitLength(createLineSchema('Enter a name'), MAX_FOLDER_NAME_LENGTH);
 
 function assertLength(name: string, text: string, [minLength, maxLength]: [number, number]): void {

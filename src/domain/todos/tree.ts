@@ -1,3 +1,5 @@
+import { groupBy } from '../groupBy';
+
 /** A node without a parent has depth 1. */
 export const MAX_NESTING_DEPTH = 5;
 
@@ -16,15 +18,10 @@ export type TreeViolation = 'missingParent' | 'cycle' | 'tooDeep';
 const treeCache = new WeakMap<readonly TreeNode[], Tree<TreeNode>>();
 
 function buildTree<Node extends TreeNode>(nodes: readonly Node[]): Tree<Node> {
-  const nodesById = new Map<string, Node>();
-  const childrenByParentId = new Map<string | null, Node[]>();
-  for (const node of nodes) {
-    nodesById.set(node.id, node);
-    const siblings = childrenByParentId.get(node.parentId);
-    if (siblings) siblings.push(node);
-    else childrenByParentId.set(node.parentId, [node]);
-  }
-  return { nodesById, childrenByParentId };
+  return {
+    nodesById: new Map(nodes.map((node) => [node.id, node])),
+    childrenByParentId: groupBy(nodes, (node) => node.parentId),
+  };
 }
 
 /** Returns the index of `nodes`, which is built once per array, so the array must not be mutated. */

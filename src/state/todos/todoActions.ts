@@ -1,13 +1,9 @@
-import { readHistoryRows } from '@/database/todoQueries';
-import {
-  prepareStatusWriter,
-  restoreTodos,
-  writeSortIndexes,
-  writeTodoChange,
-} from '@/database/todoRepository';
+import { readHistoryRows, type TodoHistoryRows } from '@/database/todoQueries';
+import { prepareStatusWriter, writeSortIndexes, writeTodoChange } from '@/database/todoRepository';
 import type { LocalDate } from '@/domain/localDate';
 import { planFolderDeletion, type FolderDeletionMode } from '@/domain/todos/folderDeletion';
 import { stopRecurrence } from '@/domain/todos/recurrencePeriods';
+import { includesDate } from '@/domain/todos/sortedDates';
 import type { Folder, Todo, TodoSnapshot } from '@/domain/todos/todo';
 import { applyTodoChange, type TodoChange } from '@/domain/todos/todoChange';
 import { applyFormValues, createTodo, type TodoFormValues } from '@/domain/todos/todoForm';
@@ -53,13 +49,13 @@ export function createTodoActions(
     return todo;
   }
 
-  function commitChange(change: TodoChange): void {
-    writeTodoChange(database, change);
+  function commitChange(change: TodoChange, addedHistory?: TodoHistoryRows): void {
+    writeTodoChange(database, change, addedHistory);
     applyChange(change);
   }
 
-  function updateTodo(todo: Todo): void {
-    commitChange({ savedTodos: [{ ...todo, updatedAt: getTimestamp() }] });
+  function updateTodo(todo: Todo, addedHistory?: TodoHistoryRows): void {
+    commitChange({ savedTodos: [{ ...todo, updatedAt: getTimestamp() }] }, addedHistory);
   }
 
   function offerUndo(message: string, undo: () => void): void {
@@ -84,7 +80,11 @@ export function createTodoActions(
         todoId === null
           ? createTodo({ id: services.generateId(), sortIndex, createdAt: getTimestamp() })
           : getTodo(todoId);
-      updateTodo(applyFormValues(todo, values, getToday()));
+      const editedTodo = applyFormValues(todo, values, getToday());
+      const checks = editedTodo.checkedDates
+        .filter((date) => !includesDate(todo.checkedDates, date))
+        .map((date) => ({ todoId: todo.id, date, checkedAt: getTimestamp() }));
+      updateTodo(editedTodo, { checks, skips: [] });
     }),
 
     stopRepeating: createAction((todoId) => {
@@ -100,10 +100,9 @@ export function createTodoActions(
       const deletedTodoIds = deletedTodos.map((todo) => todo.id);
       const history = readHistoryRows(database, deletedTodoIds);
       commitChange({ deletedTodoIds });
-      offerUndo(deletedTodos.length === 1 ? 'Todo deleted' : `${deletedTodos.length} todos deleted`, () => {
-        restoreTodos(database, deletedTodos, history);
-        applyChange({ savedTodos: deletedTodos });
-      });
+      offerUndo(deletedTodos.length === 1 ? 'Todo deleted' : `${deletedTodos.length} todos deleted`, () =>
+        commitChange({ savedTodos: deletedTodos }, history),
+      );
     }),
 
     reorderTodos: createAction((changes) => {
