@@ -14,15 +14,17 @@ const DEBOUNCE_DELAY_MS = 1000;
 /** Returns a function that stops the scheduling. */
 function startReminderScheduling(context: AppContextValue): () => void {
   const { services } = context;
-  const todoStore = getTodoStore(context);
-  const task = createDebouncedTask(
-    'Reminder scheduling',
-    () => scheduleReminders(services, todoStore.getState().todos),
-    DEBOUNCE_DELAY_MS,
-  );
+  const task = createDebouncedTask('Reminder scheduling', runScheduling, DEBOUNCE_DELAY_MS);
+  let unsubscribeFromTodos: (() => void) | undefined;
+
+  // Creating the todo store reads every todo, so the subscription waits for the first run.
+  function runScheduling(): Promise<void> {
+    const todoStore = getTodoStore(context);
+    unsubscribeFromTodos ??= todoStore.subscribe(task.schedule);
+    return scheduleReminders(services, todoStore.getState().todos);
+  }
 
   const unsubscribeFunctions = [
-    todoStore.subscribe(task.schedule),
     getClockStore(context).subscribe((state, previous) => {
       if (state.today !== previous.today || state.locale !== previous.locale) task.schedule();
     }),
@@ -39,6 +41,7 @@ function startReminderScheduling(context: AppContextValue): () => void {
 
   return () => {
     task.cancel();
+    unsubscribeFromTodos?.();
     unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
   };
 }

@@ -1,41 +1,43 @@
 import type { ReactNode } from 'react';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { PressTarget } from '@/components/ui/PressTarget';
 import { createThemedStyles } from '@/components/ui/theme';
 import { spacing } from '@/constants/tokens';
+import type { Todo } from '@/domain/todos/todo';
+import { useTodoActions } from '@/state/todos/todoHooks';
 
-import type { SkipAction } from '../useSkipAction';
+import { useSkipAction } from '../useSkipAction';
+import { useRowContext } from './rowContext';
 
 interface SwipeActionsProps {
-  translationX: SharedValue<number>;
+  todo: Todo;
+  /** Until then only the width is rendered, which the swipeable measures when a swipe starts. */
   isRevealed: boolean;
-  skipAction: SkipAction | null;
-  onSkip: () => void;
-  onDelete: () => void;
+  onClose: () => void;
 }
 
 const ACTION_WIDTH = 80;
 
-export function SwipeActions({
-  translationX,
-  isRevealed,
-  skipAction,
-  onSkip,
-  onDelete,
-}: SwipeActionsProps): ReactNode {
+export function SwipeActions({ todo, isRevealed, onClose }: SwipeActionsProps): ReactNode {
   const styles = useStyles();
-  // Otherwise the colors show along the edges of a closed row that sits between two pixels.
-  const visibilityStyle = useAnimatedStyle(() => ({ opacity: translationX.get() < 0 ? 1 : 0 }));
+  const { deleteTodo } = useTodoActions();
+  const skipAction = useSkipAction(todo, useRowContext().date);
+
+  function runAction(action: () => void): void {
+    onClose();
+    action();
+  }
+
   return (
-    <Animated.View aria-hidden={!isRevealed} style={[styles.actions, visibilityStyle]}>
-      {skipAction && (
+    <View style={[styles.actions, { width: (skipAction ? 2 : 1) * ACTION_WIDTH }]}>
+      {isRevealed && skipAction && (
         <PressTarget
           label={skipAction.label}
           haptic="selection"
-          onPress={onSkip}
+          onPress={() => runAction(skipAction.onPress)}
           style={[styles.action, styles.skip]}
         >
           <Icon name={skipAction.icon} tone="onAccent" />
@@ -44,19 +46,26 @@ export function SwipeActions({
           </AppText>
         </PressTarget>
       )}
-      <PressTarget label="Delete" haptic="impact" onPress={onDelete} style={[styles.action, styles.delete]}>
-        <Icon name="trash-outline" tone="onAccent" />
-        <AppText variant="caption" weight="semibold" tone="onAccent" isScaleCapped>
-          Delete
-        </AppText>
-      </PressTarget>
-    </Animated.View>
+      {isRevealed && (
+        <PressTarget
+          label="Delete"
+          haptic="impact"
+          onPress={() => runAction(() => deleteTodo(todo.id))}
+          style={[styles.action, styles.delete]}
+        >
+          <Icon name="trash-outline" tone="onAccent" />
+          <AppText variant="caption" weight="semibold" tone="onAccent" isScaleCapped>
+            Delete
+          </AppText>
+        </PressTarget>
+      )}
+    </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   actions: { flexDirection: 'row' },
-  action: { width: ACTION_WIDTH, alignItems: 'center', justifyContent: 'center', gap: spacing.xxs },
+  action: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xxs },
   skip: { backgroundColor: colors.mutedText },
   delete: { backgroundColor: colors.danger },
 }));

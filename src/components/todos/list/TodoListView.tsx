@@ -19,6 +19,7 @@ import { DragHandleIcon } from './DragHandle';
 import { LiftedRow } from './LiftedRow';
 import { ListSectionTitle } from './ListSectionTitle';
 import { ReorderCell, RowMoveContext } from './ReorderCell';
+import { RowContext } from './rowContext';
 import { SwipeableTodoRow } from './SwipeableTodoRow';
 import { useRowReorder } from './useRowReorder';
 
@@ -55,7 +56,6 @@ export function TodoListView({ listId, date, emptyView }: TodoListViewProps): Re
 
   const list = buildTodoList({ todos, folders }, { listId, date, today, order });
   const items = listItems(list, { tree: getTree(todos), order, expandedIds }, isCompletedShown);
-  const sharedRowProps = { date, listId, onOpen: openTodo, onToggleExpanded: toggleExpanded };
 
   function changeSwipe(todoId: string, isSwiped: boolean): void {
     if (isSwiped) setSwipedTodoId(todoId);
@@ -76,43 +76,49 @@ export function TodoListView({ listId, date, emptyView }: TodoListViewProps): Re
     }
     return (
       <SwipeableTodoRow
-        {...sharedRowProps}
         todo={item.todo}
+        listId={listId}
         indentLevel={item.indentLevel}
         isFirst={item.isFirst}
         isLast={item.isLast}
         isExpanded={expandedIds.has(item.todo.id)}
         isSwiped={item.todo.id === swipedTodoId && session === null}
-        reorderControls={item.section === 'due' ? controls : null}
+        isReorderable={item.section === 'due'}
+        onToggleExpanded={toggleExpanded}
         onLongPress={showActions}
         onSwipeChange={changeSwipe}
-        onMove={moveTodo}
       />
     );
   }
 
   return (
     <View style={styles.container}>
-      <RowMoveContext value={dropTarget}>
-        <FlashList
-          ref={listRef}
-          data={items}
-          renderItem={renderItem}
-          keyExtractor={getItemKey}
-          getItemType={getItemType}
-          CellRendererComponent={ReorderCell}
-          ListEmptyComponent={emptyView}
-          maintainVisibleContentPosition={NO_POSITION_MAINTENANCE}
-          scrollEnabled={session === null}
-          onScrollBeginDrag={() => setSwipedTodoId(null)}
-          contentContainerStyle={styles.content}
-        />
-      </RowMoveContext>
+      <RowContext value={{ date, moveTodo, reorderControls: controls }}>
+        <RowMoveContext value={dropTarget}>
+          <FlashList
+            ref={listRef}
+            data={items}
+            renderItem={renderItem}
+            keyExtractor={getItemKey}
+            getItemType={getItemType}
+            CellRendererComponent={ReorderCell}
+            ListEmptyComponent={emptyView}
+            maintainVisibleContentPosition={NO_POSITION_MAINTENANCE}
+            scrollEnabled={session === null}
+            onScrollBeginDrag={() => setSwipedTodoId(null)}
+            contentContainerStyle={styles.content}
+          />
+        </RowMoveContext>
+      </RowContext>
       {session && (
         <LiftedRow top={session.viewportTop} translationY={controls.translationY}>
           <TodoRow
-            {...sharedRowProps}
             todo={session.item.todo}
+            date={date}
+            listId={listId}
+            onOpen={openTodo}
+            onToggleExpanded={toggleExpanded}
+            isExpanded={expandedIds.has(session.item.todo.id)}
             indentLevel={session.item.indentLevel}
             trailing={<DragHandleIcon />}
           />
