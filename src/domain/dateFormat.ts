@@ -40,6 +40,10 @@ export function getWeekdayName(weekday: number): string {
   return WEEKDAY_NAMES[weekday] ?? '';
 }
 
+export function getWeekdayInitial(weekday: number): string {
+  return getWeekdayName(weekday).charAt(0);
+}
+
 export function getShortWeekdayName(weekday: number): string {
   return getWeekdayName(weekday).slice(0, 3);
 }

@@ -5,12 +5,12 @@ import { z } from 'zod';
 
 import { DeleteFolderSheet } from '@/components/todos/folders/DeleteFolderSheet';
 import { ParentFolderField } from '@/components/todos/folders/ParentFolderField';
-import { useEditorExit } from '@/components/todos/useEditorExit';
 import { ListItem } from '@/components/ui/ListItem';
 import { EditorHeader } from '@/components/ui/ScreenHeader';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { Surface } from '@/components/ui/Surface';
 import { TextField } from '@/components/ui/TextField';
+import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import type { FolderDeletionMode } from '@/domain/todos/folderDeletion';
 import { folderNameSchema } from '@/domain/todos/todoLimits';
 import type { RootScreenProps } from '@/navigation/routes';
@@ -37,7 +37,7 @@ export function FolderEditorScreen({ route: { params } }: RootScreenProps<'Folde
     fieldState: { error: nameError },
   } = useController({ control, name: 'name' });
   const { value: parentId, onChange: setParentId } = useController({ control, name: 'parentId' }).field;
-  const { discardSheet, closeAfter } = useEditorExit(useFormState({ control }).isDirty);
+  const { discardSheet, closeAfter } = useDiscardGuard(useFormState({ control }).isDirty);
   const folderId = folder?.id ?? null;
 
   function saveForm(): void {

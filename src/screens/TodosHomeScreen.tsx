@@ -68,7 +68,7 @@ export function TodosHomeScreen({
       <Surface>
         <ListItem
           title="Themes"
-          subtitle="What your day, week, year and life are for"
+          subtitle="Your focus, from today to a lifetime"
           icon="flag-outline"
           onPress={() => rootNavigation.navigate('GoalThemes')}
         />

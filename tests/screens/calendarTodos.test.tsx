@@ -4,6 +4,7 @@ import { seedTodos } from '../../dev/sampleData/todos';
 import { press } from '../support/interactions';
 import { renderApp, restartApp } from '../support/renderApp';
 import { buildHabit, buildTodo } from '../support/todoBuilders';
+import { getCheckbox, getRow, openRow } from '../support/todoScreens';
 
 const INVOICE = buildTodo('Send the invoice', { dueDate: '2027-01-13' });
 const STRETCH = buildHabit('Stretch', {}, { checkedDates: ['2027-01-13'] });
@@ -11,10 +12,6 @@ const TODAY_CHIP = /todos?, Wednesday, Jan 13$/;
 
 function renderCalendar(settings, todos = [INVOICE, STRETCH]) {
   return renderApp({ settings, seedDatabase: (database) => seedTodos(database, todos) });
-}
-
-function getCheckbox(name) {
-  return screen.getByRole('checkbox', { name });
 }
 
 describe('the all-day strip', () => {
@@ -92,6 +89,16 @@ describe('the day list of the month view', () => {
     await press('Tuesday, Jan 12');
 
     expect(getCheckbox('Stretch')).not.toBeChecked();
+  });
+
+  test('Schedule on a todo uses the selected date', async () => {
+    await renderCalendar({ lastView: 'month', monthWeeks: 1 });
+    await press(/^Friday, Jan 15/);
+    await openRow('Stretch');
+
+    await openRow('Schedule');
+
+    expect(getRow('Start date')).toHaveAccessibleName('Start date, Jan 15, 2027');
   });
 
   test('lists no todos when the setting is off', async () => {

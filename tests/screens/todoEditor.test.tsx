@@ -89,6 +89,31 @@ describe('saving', () => {
   });
 });
 
+describe('a folder that is created from the editor', () => {
+  async function openFolderEditor() {
+    await renderEditor({ ...CALL_TODO, folderIds: ['Work'] }, { folders: [buildFolder('Work')] });
+    await openRow('Folders');
+    await press('New folder');
+  }
+
+  test('is added to the folders of the todo', async () => {
+    await openFolderEditor();
+
+    await typeText('Name', 'Home');
+    await press('Save');
+
+    expect(getRow('Folders')).toHaveAccessibleName('Folders, Work, Home');
+  });
+
+  test('changes nothing when it is cancelled', async () => {
+    await openFolderEditor();
+
+    await press('Cancel');
+
+    expect(getRow('Folders')).toHaveAccessibleName('Folders, Work');
+  });
+});
+
 describe('notes with a link', () => {
   const todo = { ...CALL_TODO, notes: 'Agenda: https://example.com/agenda.' };
 

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { StyleSheet, type AccessibilityActionEvent } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { WeekdayRow } from '@/components/ui/WeekdayRow';
 import { spacing } from '@/constants/tokens';
 import { getShortWeekdayName } from '@/domain/dateFormat';
-import { listWeekdays } from '@/domain/localDate';
 import { useSetting } from '@/state/settings';
 
 import { WEEK_NUMBER_WIDTH } from './monthMetrics';
@@ -20,7 +19,6 @@ const PAGE_ACTIONS = [
 
 /** For a screen reader, this row stands for the grid and carries the equivalents of a swipe. */
 export function WeekdayNames({ onTurnPage }: WeekdayNamesProps): ReactNode {
-  const firstWeekday = useSetting('firstWeekday');
   const showWeekNumbers = useSetting('showWeekNumbers');
 
   function handleAction({ nativeEvent: { actionName } }: AccessibilityActionEvent): void {
@@ -28,31 +26,18 @@ export function WeekdayNames({ onTurnPage }: WeekdayNamesProps): ReactNode {
   }
 
   return (
-    <View
+    <WeekdayRow
       accessible
       aria-label="Month grid"
       accessibilityActions={PAGE_ACTIONS}
       onAccessibilityAction={handleAction}
+      formatWeekday={getShortWeekdayName}
       style={[styles.row, showWeekNumbers && styles.inset]}
-    >
-      {listWeekdays(firstWeekday).map((weekday) => (
-        <AppText
-          key={weekday}
-          variant="caption"
-          tone="mutedText"
-          isCentered
-          isScaleCapped
-          style={styles.name}
-        >
-          {getShortWeekdayName(weekday)}
-        </AppText>
-      ))}
-    </View>
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  row: { paddingTop: spacing.sm },
   inset: { paddingLeft: WEEK_NUMBER_WIDTH },
-  name: { flex: 1 },
 });

@@ -8,6 +8,8 @@ interface DiscardGuard {
   discardSheet: ReactNode;
   /** Leaves the editor without the question. `navigate` defaults to going back. */
   closeEditor: (navigate?: () => void) => void;
+  /** Runs `write` and leaves if it succeeds. After that it does nothing, so a double tap writes once. */
+  closeAfter: (write: () => boolean) => void;
 }
 
 /** Asks before an editor with unsaved changes closes, by Cancel, Android back or any other navigation. */
@@ -30,6 +32,10 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
     navigate();
   }
 
+  function closeAfter(write: () => boolean): void {
+    if (!isClosingRef.current && write()) closeEditor();
+  }
+
   const discardSheet = pendingAction && (
     <ActionSheet
       title="Discard your changes?"
@@ -47,5 +53,5 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
     />
   );
 
-  return { discardSheet, closeEditor };
+  return { discardSheet, closeEditor, closeAfter };
 }

@@ -8,12 +8,17 @@ import { ListItem } from '@/components/ui/ListItem';
 import { ModalSheet } from '@/components/ui/ModalSheet';
 import { ListGroup } from '@/components/ui/Surface';
 import { listFolderRows } from '@/domain/todos/folderRows';
+import { toggleSortedItem } from '@/domain/todos/todoForm';
+import { getTree } from '@/domain/todos/tree';
+import { useAppContext } from '@/state/appContext';
 import { useFolders } from '@/state/todos/todoHooks';
+import { getTodoStore } from '@/state/todos/todoStore';
 
 import { FolderIcon } from '../folders/FolderIcon';
 import type { TodoFieldProps } from './todoControl';
 
 export function FoldersField({ control }: TodoFieldProps): ReactNode {
+  const context = useAppContext();
   const navigation = useNavigation();
   const folders = useFolders();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -22,16 +27,21 @@ export function FoldersField({ control }: TodoFieldProps): ReactNode {
   const folderNames = folders.filter(({ id }) => folderIds.includes(id)).map((folder) => folder.name);
 
   function toggleFolder(folderId: string): void {
-    onChange(
-      folderIds.includes(folderId)
-        ? folderIds.filter((id) => id !== folderId)
-        : [...folderIds, folderId].sort(),
-    );
+    onChange(toggleSortedItem(folderIds, folderId));
   }
 
   function createFolder(): void {
     setIsSheetOpen(false);
     navigation.navigate('FolderEditor', {});
+    // A folder that is created from here is meant for this todo.
+    const unsubscribe = navigation.addListener('focus', () => {
+      unsubscribe();
+      const { nodesById } = getTree(folders);
+      const newFolder = getTodoStore(context)
+        .getState()
+        .folders.find(({ id }) => !nodesById.has(id));
+      if (newFolder) toggleFolder(newFolder.id);
+    });
   }
 
   return (

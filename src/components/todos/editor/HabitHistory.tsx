@@ -4,9 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Surface } from '@/components/ui/Surface';
+import { WeekdayRow } from '@/components/ui/WeekdayRow';
 import { spacing } from '@/constants/tokens';
-import { getWeekdayName } from '@/domain/dateFormat';
-import { addDays, getWeekRange, isDateInRange, listDates, listWeekdays } from '@/domain/localDate';
+import { getWeekdayInitial } from '@/domain/dateFormat';
+import { formatCompletionPercent } from '@/domain/insights/habitCompletion';
+import { addDays, getWeekRange, isDateInRange, listDates } from '@/domain/localDate';
 import { DAYS_PER_WEEK } from '@/domain/time';
 import { calculateBestStreak, calculateHabitCompletion, calculateStreak } from '@/domain/todos/streak';
 import type { Todo } from '@/domain/todos/todo';
@@ -20,10 +22,10 @@ const HISTORY_DAY_COUNT = 30;
 function Statistic({ label, value }: { label: string; value: string | number }): ReactNode {
   return (
     <View accessible aria-label={`${label}: ${value}`} style={styles.column}>
-      <AppText variant="heading" weight="bold" isCentered isTabular>
+      <AppText variant="heading" weight="bold" isCentered isTabular isScaleCapped>
         {value}
       </AppText>
-      <AppText variant="label" weight="regular" tone="mutedText" isCentered>
+      <AppText variant="label" weight="regular" tone="mutedText" isCentered isScaleCapped>
         {label}
       </AppText>
     </View>
@@ -35,7 +37,7 @@ export function HabitHistory({ todo }: { todo: Todo }): ReactNode {
   const today = useToday();
   const firstWeekday = useSetting('firstWeekday');
   const range = { firstDate: addDays(today, 1 - HISTORY_DAY_COUNT), lastDate: today };
-  const { doneCount, totalCount } = calculateHabitCompletion(todo, range, today);
+  const completion = calculateHabitCompletion(todo, range, today);
   const weekStarts = listDates({
     ...range,
     firstDate: getWeekRange(range.firstDate, firstWeekday).firstDate,
@@ -50,24 +52,11 @@ export function HabitHistory({ todo }: { todo: Todo }): ReactNode {
           <Statistic label="Best" value={calculateBestStreak(todo, today)} />
           <Statistic
             label="Done"
-            value={totalCount === 0 ? '–' : `${Math.round((100 * doneCount) / totalCount)}%`}
+            value={completion.totalCount === 0 ? '–' : formatCompletionPercent(completion)}
           />
         </View>
         <View>
-          <View aria-hidden style={styles.row}>
-            {listWeekdays(firstWeekday).map((weekday) => (
-              <AppText
-                key={weekday}
-                variant="caption"
-                tone="mutedText"
-                isCentered
-                isScaleCapped
-                style={styles.weekday}
-              >
-                {getWeekdayName(weekday).charAt(0)}
-              </AppText>
-            ))}
-          </View>
+          <WeekdayRow aria-hidden formatWeekday={getWeekdayInitial} />
           {weekStarts.map((weekStart) => (
             <View key={weekStart} style={styles.row}>
               {listDates(getWeekRange(weekStart, firstWeekday)).map((date) => (
@@ -92,5 +81,4 @@ const styles = StyleSheet.create({
   card: { padding: spacing.md, gap: spacing.md },
   row: { flexDirection: 'row' },
   column: { flex: 1 },
-  weekday: { flex: 1, paddingBottom: spacing.xs },
 });

@@ -5,13 +5,13 @@ import { useForm, useFormState } from 'react-hook-form';
 import { EditorHeader } from '@/components/ui/ScreenHeader';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { ListGroup } from '@/components/ui/Surface';
+import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import type { LocalDate } from '@/domain/localDate';
 import { getParentError } from '@/domain/todos/parentError';
 import type { Todo } from '@/domain/todos/todo';
 import { todoFormSchema, type TodoFormValues } from '@/domain/todos/todoForm';
 import { useTodoActions, useTodos } from '@/state/todos/todoHooks';
 
-import { useEditorExit } from '../useEditorExit';
 import { ChildTodos } from './ChildTodos';
 import { EditorActions } from './EditorActions';
 import { FoldersField } from './FoldersField';
@@ -37,7 +37,7 @@ export function TodoForm({ todo, defaultValues, date }: TodoFormProps): ReactNod
     resolver: zodResolver(todoFormSchema),
   });
   const { isDirty } = useFormState({ control });
-  const { discardSheet, closeAfter } = useEditorExit(isDirty);
+  const { discardSheet, closeAfter } = useDiscardGuard(isDirty);
   const todoId = todo?.id ?? null;
 
   function saveValues(values: TodoFormValues): boolean {
@@ -46,11 +46,17 @@ export function TodoForm({ todo, defaultValues, date }: TodoFormProps): ReactNod
     return parentError === null && saveTodo(todoId, values);
   }
 
-  const save = (): void => void handleSubmit((values) => closeAfter(() => saveValues(values)))();
+  function saveForm(): void {
+    void handleSubmit((values) => closeAfter(() => saveValues(values)))();
+  }
+
+  function saveAndStopRepeating(habitId: string): void {
+    void handleSubmit((values) => closeAfter(() => saveValues(values) && stopRepeating(habitId)))();
+  }
 
   return (
-    <ScreenLayout header={<EditorHeader title={todo ? 'Edit todo' : 'New todo'} onSave={save} />}>
-      <TextFields control={control} isNew={!todo} onSubmit={save} />
+    <ScreenLayout header={<EditorHeader title={todo ? 'Edit todo' : 'New todo'} onSave={saveForm} />}>
+      <TextFields control={control} isNew={!todo} onSubmit={saveForm} />
       {todo && todo.recurrencePeriods.length > 0 && <HabitHistory todo={todo} />}
       <PriorityField control={control} />
       <TimingFields control={control} todo={todo} />
@@ -64,9 +70,7 @@ export function TodoForm({ todo, defaultValues, date }: TodoFormProps): ReactNod
           todo={todo}
           date={date}
           getText={getValues}
-          onStopRepeating={() =>
-            void handleSubmit((values) => closeAfter(() => saveValues(values) && stopRepeating(todo.id)))()
-          }
+          onStopRepeating={() => saveAndStopRepeating(todo.id)}
           onDelete={() => closeAfter(() => deleteTodo(todo.id))}
         />
       )}

@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { FieldError } from '@/components/ui/FieldError';
 import { spacing } from '@/constants/tokens';
-import { getWeekdayName } from '@/domain/dateFormat';
+import { getWeekdayInitial, getWeekdayName } from '@/domain/dateFormat';
 import { listWeekdays } from '@/domain/localDate';
-import { NO_WEEKDAY_MESSAGE } from '@/domain/todos/todoForm';
+import { NO_WEEKDAY_MESSAGE, toggleSortedItem } from '@/domain/todos/todoForm';
 import { useSetting } from '@/state/settings';
 
 import type { TodoFieldProps } from './todoControl';
@@ -17,9 +17,7 @@ export function WeekdaysField({ control }: TodoFieldProps): ReactNode {
   const { value: weekdays, onChange } = useController({ control, name: 'weekdays' }).field;
 
   function toggleWeekday(weekday: number): void {
-    onChange(
-      weekdays.includes(weekday) ? weekdays.filter((other) => other !== weekday) : [...weekdays, weekday],
-    );
+    onChange(toggleSortedItem(weekdays, weekday));
   }
 
   return (
@@ -28,7 +26,7 @@ export function WeekdaysField({ control }: TodoFieldProps): ReactNode {
         {listWeekdays(firstWeekday).map((weekday) => (
           <ChoiceChip
             key={weekday}
-            text={getWeekdayName(weekday).charAt(0)}
+            text={getWeekdayInitial(weekday)}
             label={getWeekdayName(weekday)}
             isSelected={weekdays.includes(weekday)}
             onPress={() => toggleWeekday(weekday)}
