@@ -5,9 +5,11 @@ import { getMinuteOfDay, MINUTES_PER_DAY, MS_PER_DAY, MS_PER_MINUTE } from './ti
 /** Keeps a zero-length event visible, and one whose end precedes its start in the repeated hour. */
 const MIN_BLOCK_MINUTES = 15;
 
-interface InstantRange {
+interface LayoutEvent {
   startMs: number;
   endMs: number;
+  /** Orders events with the same times, so that they never swap lanes between reads. */
+  key?: string;
 }
 
 /** The part of an event on one date, in wall-clock minutes from 0 to 1440. */
@@ -28,14 +30,22 @@ function getClippedMinute(instantMs: number, { startMs, endMs }: DayBoundary): n
     : getMinuteOfDay(instantMs);
 }
 
-function createBlock<Event extends InstantRange>(event: Event, day: DayBoundary): TimelineBlock<Event> {
-  const startMinute = Math.min(getClippedMinute(event.startMs, day), MINUTES_PER_DAY - MIN_BLOCK_MINUTES);
-  const endMinute = Math.max(getClippedMinute(event.endMs, day), startMinute + MIN_BLOCK_MINUTES);
+function createBlock<Event extends LayoutEvent>(event: Event, day: DayBoundary): TimelineBlock<Event> {
+  let startMinute = getClippedMinute(event.startMs, day);
+  let endMinute = getClippedMinute(event.endMs, day);
+  if (endMinute - startMinute < MIN_BLOCK_MINUTES) {
+    startMinute = Math.min(startMinute, MINUTES_PER_DAY - MIN_BLOCK_MINUTES);
+    endMinute = startMinute + MIN_BLOCK_MINUTES;
+  }
   return { event, startMinute, endMinute, laneIndex: 0, laneCount: 1 };
 }
 
-function compareBlocks<Event>(left: TimelineBlock<Event>, right: TimelineBlock<Event>): number {
-  return left.startMinute - right.startMinute || right.endMinute - left.endMinute;
+function compareBlocks(left: TimelineBlock<LayoutEvent>, right: TimelineBlock<LayoutEvent>): number {
+  return (
+    left.startMinute - right.startMinute ||
+    right.endMinute - left.endMinute ||
+    ((left.event.key ?? '') < (right.event.key ?? '') ? -1 : 1)
+  );
 }
 
 /** Puts each block in the first free lane. A group of transitively overlapping blocks shares one lane count. */
@@ -45,23 +55,24 @@ function assignLanes<Event>(sortedBlocks: TimelineBlock<Event>[]): void {
   let groupEndMinute = 0;
 
   for (const block of sortedBlocks) {
-    if (block.startMinute >= groupEndMinute) {
+    const { startMinute, endMinute } = block;
+    if (startMinute >= groupEndMinute) {
       for (const member of group) member.laneCount = laneEndMinutes.length;
       group = [];
       laneEndMinutes = [];
     }
     let laneIndex = 0;
-    while ((laneEndMinutes[laneIndex] ?? 0) > block.startMinute) laneIndex++;
-    laneEndMinutes[laneIndex] = block.endMinute;
+    while ((laneEndMinutes[laneIndex] ?? 0) > startMinute) laneIndex++;
+    laneEndMinutes[laneIndex] = endMinute;
     block.laneIndex = laneIndex;
     group.push(block);
-    groupEndMinute = Math.max(groupEndMinute, block.endMinute);
+    if (endMinute > groupEndMinute) groupEndMinute = endMinute;
   }
   for (const member of group) member.laneCount = laneEndMinutes.length;
 }
 
 /** Returns the blocks of each of the ascending `dates`, ordered by start. An event is clipped at midnight. */
-export function layoutTimedEvents<Event extends InstantRange>(
+export function layoutTimedEvents<Event extends LayoutEvent>(
   events: readonly Event[],
   dates: readonly LocalDate[],
 ): TimelineBlock<Event>[][] {
@@ -69,11 +80,13 @@ export function layoutTimedEvents<Event extends InstantRange>(
   const blocksByDay = dates.map((): TimelineBlock<Event>[] => []);
 
   for (const event of events) {
-    const lastInstantMs = Math.max(event.startMs, event.endMs - 1);
-    for (let dayIndex = findDayIndex(boundaries, event.startMs); ; dayIndex++) {
-      const day = boundaries[dayIndex];
-      if (!day || day.startMs > lastInstantMs) break;
+    const { startMs, endMs } = event;
+    for (let dayIndex = findDayIndex(boundaries, startMs); dayIndex < boundaries.length; dayIndex++) {
+      const day = boundaries[dayIndex] as DayBoundary;
+      // A zero-length event at midnight belongs to the day that starts then.
+      if (day.startMs >= endMs && day.startMs > startMs) break;
       blocksByDay[dayIndex]?.push(createBlock(event, day));
+      if (endMs <= day.endMs) break;
     }
   }
 

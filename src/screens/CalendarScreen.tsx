@@ -10,13 +10,14 @@ import { createThemedStyles } from '@/components/ui/theme';
 import { radii } from '@/constants/tokens';
 import { useAppContext } from '@/state/appContext';
 import { refreshStaleCalendarData } from '@/state/calendarAccess';
+import { useRenderedView } from '@/state/calendarView';
 import { useSetting } from '@/state/settings';
 
 export function CalendarScreen(): ReactNode {
   const styles = useStyles();
   const context = useAppContext();
   const navigation = useNavigation();
-  const isMonthView = useSetting('lastView') === 'month';
+  const isMonthView = useRenderedView() === 'month';
   const orientation = useSetting('orientation');
 
   useFocusEffect(useCallback(() => refreshStaleCalendarData(context), [context]));

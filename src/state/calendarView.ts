@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useStore } from 'zustand';
 
 import { addPages, getCalendarPage, type CalendarPage, type PageOptions } from '@/domain/calendarPage';
@@ -86,8 +87,13 @@ export function useCalendarViewActions(): CalendarViewActions {
   return getCalendarViewStore(useAppContext()).getState().actions;
 }
 
+/** Follows the chosen view in a background render, so that the view switcher responds before the grid is built. */
+export function useRenderedView(): CalendarView {
+  return useDeferredValue(useSetting('lastView'));
+}
+
 export function usePageOptions(): PageOptions {
-  const view = useSetting('lastView');
+  const view = useRenderedView();
   const firstWeekday = useSetting('firstWeekday');
   const monthWeeks = useSetting('monthWeeks');
   return { view, firstWeekday, monthWeeks };

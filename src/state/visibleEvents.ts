@@ -1,4 +1,5 @@
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
+import { shallow } from 'zustand/shallow';
 
 import { filterEventsByRange, type CalendarEvent, type DeviceCalendar } from '@/domain/calendarEvent';
 import type { DateRange } from '@/domain/localDate';
@@ -25,24 +26,31 @@ export interface VisibleEvents {
 
 type CombinedMonths = Omit<VisibleEvents, 'events'> & { months: MonthEvents['eventsByKey'][] };
 
-const visibleEventCache = new WeakMap<CalendarEvent, VisibleEvent>();
+interface CacheEntry extends EventDisplayOptions {
+  calendar: DeviceCalendar;
+  visibleEvent: VisibleEvent;
+}
 
+const visibleEventCache = new WeakMap<CalendarEvent, CacheEntry>();
+
+/** Returns the same object for as long as `event` looks the same. */
 function getVisibleEvent(
   event: CalendarEvent,
   calendar: DeviceCalendar,
-  options: EventDisplayOptions,
+  { calendarRoles, eventColors }: EventDisplayOptions,
 ): VisibleEvent {
-  const cached = visibleEventCache.get(event);
-  const current = toVisibleEvent(event, calendar, options);
+  const entry = visibleEventCache.get(event);
   if (
-    cached?.color === current.color &&
-    cached.role === current.role &&
-    cached.isWritable === current.isWritable
+    entry?.calendar === calendar &&
+    entry.calendarRoles === calendarRoles &&
+    entry.eventColors === eventColors
   ) {
-    return cached;
+    return entry.visibleEvent;
   }
-  visibleEventCache.set(event, current);
-  return current;
+  const current = toVisibleEvent(event, calendar, { calendarRoles, eventColors });
+  const visibleEvent = entry && shallow(entry.visibleEvent, current) ? entry.visibleEvent : current;
+  visibleEventCache.set(event, { calendar, calendarRoles, eventColors, visibleEvent });
+  return visibleEvent;
 }
 
 function combineMonths(results: UseQueryResult<MonthEvents>[]): CombinedMonths {

@@ -94,3 +94,9 @@ test('overlapping blocks are in different lanes of the same lane count', () => {
     { seed: 7 },
   );
 });
+
+test('events with the same times take their lanes in the order of their keys', () => {
+  const events = ['b', 'a'].map((key) => ({ key, ...buildTiming('2027-01-13T09:00', '2027-01-13T10:00') }));
+
+  expect(layoutTimedEvents(events, ['2027-01-13'])[0].map((block) => block.event.key)).toEqual(['a', 'b']);
+});

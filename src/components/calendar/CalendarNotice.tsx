@@ -4,7 +4,7 @@ import { Banner } from '@/components/ui/Banner';
 import { CalendarAccessBanner } from '@/components/ui/CalendarAccessBanner';
 import { useAppContext } from '@/state/appContext';
 import { refreshCalendarData, useCalendarAccess } from '@/state/calendarAccess';
-import { useCurrentPage } from '@/state/calendarView';
+import { useCurrentPage, useRenderedView } from '@/state/calendarView';
 import { useSetting, useUpdateSettings } from '@/state/settings';
 import { useVisibleEvents } from '@/state/visibleEvents';
 
@@ -15,7 +15,7 @@ export function CalendarNotice(): ReactNode {
   const { permission, calendars } = useCalendarAccess();
   const { isError, failedCalendarIds } = useVisibleEvents(useCurrentPage().visibleRange);
   const hasDismissedHint = useSetting('hasDismissedGestureHint');
-  const isTimeline = useSetting('lastView') !== 'month';
+  const isTimeline = useRenderedView() !== 'month';
 
   if (permission === 'denied' || permission === 'undetermined') {
     return <CalendarAccessBanner message="Todos still work." />;

@@ -5,7 +5,7 @@ import { getWeekNumber } from '@/domain/periodKey';
 import { formatCount } from '@/domain/text';
 import { formatDuration } from '@/domain/timeFormat';
 import { calculateTotals } from '@/domain/totals';
-import { useCurrentPage } from '@/state/calendarView';
+import { useCurrentPage, useRenderedView } from '@/state/calendarView';
 import { useDisplayedRate, useFormatters } from '@/state/display';
 import { useSetting } from '@/state/settings';
 import { useVisibleEvents } from '@/state/visibleEvents';
@@ -13,7 +13,7 @@ import { useVisibleEvents } from '@/state/visibleEvents';
 /** What the page covers, with its planned hours and their cost. */
 export function PageSubtitle(): ReactNode {
   const { formatDate, formatDateRange, formatMoney } = useFormatters();
-  const view = useSetting('lastView');
+  const view = useRenderedView();
   const firstWeekday = useSetting('firstWeekday');
   const showWeekNumbers = useSetting('showWeekNumbers');
   const rate = useDisplayedRate();

@@ -8,16 +8,15 @@ import { PressTarget } from '@/components/ui/PressTarget';
 import { spacing, textVariants } from '@/constants/tokens';
 import { formatMonth, formatMonthAndYear, formatShortMonth } from '@/domain/dateFormat';
 import { getDateParts } from '@/domain/localDate';
-import { useCalendarViewActions, useSelectedDate } from '@/state/calendarView';
+import { useCalendarViewActions, useSelectedDate, useRenderedView } from '@/state/calendarView';
 import { useToday } from '@/state/clock';
 import { useFormatters } from '@/state/display';
-import { useSetting } from '@/state/settings';
 
 /** The selected date or its month. A press opens the go-to-date picker. */
 export function PageTitle({ isNarrow }: { isNarrow: boolean }): ReactNode {
   const { formatWeekdayDate, formatDate } = useFormatters();
   const { goToDate } = useCalendarViewActions();
-  const view = useSetting('lastView');
+  const view = useRenderedView();
   const selectedDate = useSelectedDate();
   const { year } = getDateParts(selectedDate);
   const isCurrentYear = year === getDateParts(useToday()).year;

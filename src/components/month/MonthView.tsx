@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { PagerTrack } from '@/components/calendar/PagerTrack';
 import { usePager } from '@/components/calendar/usePager';
+import { DeferredMount } from '@/components/ui/DeferredMount';
 import type { CalendarPage } from '@/domain/calendarPage';
 
 import { DayList } from './DayList';
@@ -46,7 +47,9 @@ export function MonthView(): ReactNode {
       <MonthDivider gesture={gesture} pendingWeekCount={pendingWeekCount}>
         <DayListHeader />
       </MonthDivider>
-      <DayList />
+      <DeferredMount>
+        <DayList />
+      </DeferredMount>
     </View>
   );
 }

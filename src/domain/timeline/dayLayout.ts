@@ -49,10 +49,7 @@ export function layoutDays(
   dates: readonly LocalDate[],
   getCrossRange: (date: LocalDate) => CrossRange,
 ): DayLayout[] {
-  // The order of the keys decides ties, so that two events never swap lanes between reads.
-  const timedEvents = events
-    .filter((event) => !event.isAllDay)
-    .sort((left, right) => (left.key < right.key ? -1 : 1));
+  const timedEvents = events.filter((event) => !event.isAllDay);
   const plannedBlocks = layoutTimedEvents(
     timedEvents.filter((event) => event.role !== 'tracked'),
     dates,
