@@ -36,7 +36,7 @@ export function createStandIns({ nowMs, ...options }: StandInOptions): StandIns 
     openDatabase: () => options.inMemoryDatabase.asClient(),
     clock: new FakeClock(nowMs),
     getLocale: () => standIns.locale,
-    lifecycle: new FakeLifecycle(),
+    lifecycle: new FakeLifecycle(options.locale.timeZone),
     generateId: () => crypto.randomUUID(),
     links: new FakeLinks(),
     playedHaptics: [],
@@ -48,5 +48,8 @@ export function createStandIns({ nowMs, ...options }: StandInOptions): StandIns 
     fileSharing: new FakeFileSharing(),
     dateTimeInput: { presentation: 'inline', Picker: FakeDateTimePicker },
   };
+  standIns.lifecycle.restarts.subscribe(
+    () => (standIns.lifecycle.runtimeTimeZone = standIns.locale.timeZone),
+  );
   return standIns;
 }

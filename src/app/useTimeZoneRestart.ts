@@ -1,5 +1,5 @@
 import type { NavigationContainerRefWithCurrent } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 
 import type { RootStackParams } from '@/navigation/routes';
 import { useServices } from '@/state/appContext';
@@ -22,10 +22,9 @@ const INPUT_ROUTES: readonly string[] = [
 export function useTimeZoneRestart(navigationRef: NavigationContainerRefWithCurrent<RootStackParams>): void {
   const { lifecycle } = useServices();
   const { timeZone } = useLocale();
-  const [launchTimeZone] = useState(timeZone);
 
   useEffect(() => {
-    if (timeZone === launchTimeZone) return;
+    if (timeZone === lifecycle.runtimeTimeZone) return;
 
     function restartUnlessEditing(): void {
       const routes = navigationRef.getRootState()?.routes ?? [];
@@ -34,5 +33,5 @@ export function useTimeZoneRestart(navigationRef: NavigationContainerRefWithCurr
 
     restartUnlessEditing();
     return navigationRef.addListener('state', restartUnlessEditing);
-  }, [timeZone, launchTimeZone, navigationRef, lifecycle]);
+  }, [timeZone, navigationRef, lifecycle]);
 }

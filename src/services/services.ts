@@ -18,6 +18,8 @@ export interface Clock {
 }
 
 export interface AppLifecycle {
+  /** The device's zone when this JavaScript runtime started, which `Date` keeps until `restart`. */
+  readonly runtimeTimeZone: string;
   subscribeToForeground(listener: (isForeground: boolean) => void): Unsubscribe;
   /** Starts a new JavaScript runtime. */
   restart(): void;

@@ -1,3 +1,4 @@
+import { getCalendars } from 'expo-localization';
 import * as ExpoNotifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
@@ -7,6 +8,11 @@ const mockPendingRequests = new Map();
 const mockTapListeners = new Set();
 let mockLastResponse = null;
 
+jest.mock('expo-localization', () => ({
+  Weekday: {},
+  getLocales: () => [{ languageTag: 'en-US' }],
+  getCalendars: jest.fn(() => [{ timeZone: 'America/New_York' }]),
+}));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
@@ -109,4 +115,13 @@ test('a tap that a listener received is not delivered again after a restart', ()
 
   expect(listener.mock.calls).toEqual([['hourworth://todo/stretch']]);
   expect(createDeviceNotifications().getLaunchUrl()).toBeNull();
+});
+
+test('a tap is delivered again after the restart for a zone change', () => {
+  jest.mocked(getCalendars).mockReturnValueOnce([{ timeZone: 'Europe/Lisbon' }]);
+  createDeviceNotifications().subscribeToTaps(jest.fn());
+
+  tapNotification('hourworth://todo/stretch');
+
+  expect(createDeviceNotifications().getLaunchUrl()).toBe('hourworth://todo/stretch');
 });

@@ -21,7 +21,7 @@ jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-localization', () => ({
   Weekday: { SUNDAY: 1, SATURDAY: 7 },
   getLocales: () => [{ languageTag: 'de-DE' }],
-  getCalendars: jest.fn(),
+  getCalendars: jest.fn(() => [{ timeZone: 'Europe/Berlin' }]),
 }));
 jest.mock('expo-linking', () => ({
   getLinkingURL: () => mockLinkingUrl,
@@ -93,6 +93,15 @@ test('the link that launched the app is delivered once', () => {
     'hourworth://todo/stretch',
     null,
   ]);
+});
+
+test('a link outlasts the runtime that a zone change is about to restart', () => {
+  mockLinkingUrl = 'hourworth://todo/stretch';
+  setDeviceCalendar({ timeZone: 'America/Toronto' });
+
+  deviceLinks.getLaunchUrl();
+
+  expect(mockLinkingUrl).toBe('hourworth://todo/stretch');
 });
 
 describe('file sharing', () => {

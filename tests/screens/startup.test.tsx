@@ -28,3 +28,29 @@ test('a restart after a failed open finds the stored data', async () => {
 
   expect(screen.getByRole('tab', { name: 'Calendar' })).toBeSelected();
 });
+
+describe('a runtime that started in another time zone', () => {
+  async function renderInStaleRuntime(options = {}) {
+    const handleRestart = jest.fn();
+    await renderApp({
+      ...options,
+      configure: ({ lifecycle }) => {
+        lifecycle.runtimeTimeZone = 'Europe/Lisbon';
+        lifecycle.restarts.subscribe(handleRestart);
+      },
+    });
+    return handleRestart;
+  }
+
+  test('restarts once when the app opens', async () => {
+    const handleRestart = await renderInStaleRuntime();
+
+    expect(handleRestart).toHaveBeenCalledTimes(1);
+  });
+
+  test('does not restart during onboarding', async () => {
+    const handleRestart = await renderInStaleRuntime({ scenario: 'first-launch' });
+
+    expect(handleRestart).not.toHaveBeenCalled();
+  });
+});

@@ -1,7 +1,7 @@
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 
-import { getDeviceLocale } from './locale';
+import { isRuntimeTimeZoneStale } from './runtimeTimeZone';
 
 const TASK_NAME = 'hourworth-refresh';
 const MINIMUM_INTERVAL_MINUTES = 30;
@@ -11,12 +11,8 @@ const MINIMUM_INTERVAL_MINUTES = 30;
  * because a background launch mounts no component.
  */
 export function registerBackgroundTask(runRefresh: () => Promise<void>): void {
-  const runtimeTimeZone = getDeviceLocale().timeZone;
-
   defineTask(TASK_NAME, async () => {
-    // Hermes caches the zone for the life of the runtime, so after a change every local time would be wrong.
-    // The app restarts the runtime when it next comes to the foreground.
-    if (getDeviceLocale().timeZone !== runtimeTimeZone) return BackgroundTaskResult.Success;
+    if (isRuntimeTimeZoneStale()) return BackgroundTaskResult.Success;
 
     try {
       await runRefresh();

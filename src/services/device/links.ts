@@ -3,10 +3,16 @@ import { openBrowserAsync } from 'expo-web-browser';
 
 import type { Links } from '@/services/services';
 
+import { isRuntimeTimeZoneStale } from './runtimeTimeZone';
+
 /**
- * Native code keeps the latest link for the life of the process. Each link is cleared once delivered, or it
- * would open again after a restart of the runtime or of the Android activity.
+ * Native code keeps the latest link for the life of the process, so it would open again after a restart. That is
+ * right only for a runtime that is about to restart for a zone change.
  */
+function clearDeliveredUrl(): void {
+  if (!isRuntimeTimeZoneStale()) Linking.clearInitialURL();
+}
+
 export const deviceLinks: Links = {
   async openInBrowser(url) {
     await openBrowserAsync(url);
@@ -22,13 +28,13 @@ export const deviceLinks: Links = {
 
   getLaunchUrl() {
     const url = Linking.getLinkingURL();
-    Linking.clearInitialURL();
+    clearDeliveredUrl();
     return url;
   },
 
   subscribeToUrls(listener) {
     const subscription = Linking.addEventListener('url', ({ url }) => {
-      Linking.clearInitialURL();
+      clearDeliveredUrl();
       listener(url);
     });
     return () => subscription.remove();

@@ -4,6 +4,8 @@ import { Platform } from 'react-native';
 import type { LocalNotification, Notifications } from '@/services/notifications';
 import type { PermissionStatus } from '@/services/permissionStatus';
 
+import { isRuntimeTimeZoneStale } from './runtimeTimeZone';
+
 const CHANNEL_ID = 'todo-reminders';
 
 async function createAndroidChannel(): Promise<void> {
@@ -22,6 +24,11 @@ function toPermissionStatus({ status }: ExpoNotifications.NotificationPermission
 function getResponseUrl(response: ExpoNotifications.NotificationResponse | null): string | null {
   const url = response?.notification.request.content.data?.url;
   return typeof url === 'string' ? url : null;
+}
+
+/** Native code delivers the latest tap again after a restart, which is right only for that of a zone change. */
+function clearDeliveredTap(): void {
+  if (!isRuntimeTimeZoneStale()) ExpoNotifications.clearLastNotificationResponse();
 }
 
 /** Replaces the pending notification with the same `id`, if there is one. */
@@ -79,16 +86,15 @@ export function createDeviceNotifications(): Notifications {
       return lastReplacement;
     },
 
-    // Native code keeps the latest tap until it is cleared, and would deliver it again after a restart.
     getLaunchUrl() {
       const url = getResponseUrl(ExpoNotifications.getLastNotificationResponse());
-      ExpoNotifications.clearLastNotificationResponse();
+      clearDeliveredTap();
       return url;
     },
 
     subscribeToTaps(listener) {
       const subscription = ExpoNotifications.addNotificationResponseReceivedListener((response) => {
-        ExpoNotifications.clearLastNotificationResponse();
+        clearDeliveredTap();
         const url = getResponseUrl(response);
         if (url !== null) listener(url);
       });
