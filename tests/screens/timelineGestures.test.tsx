@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { buildStoredEvent, buildTiming } from '../support/buildEvents';
 import { press, runAccessibilityAction } from '../support/interactions';
@@ -195,6 +196,15 @@ describe.each([
     await restartApp(standIns);
 
     expect(screen.getByTestId('timeline-content')).toHaveAnimatedStyle({ [dimension]: 24 * hourSize });
+  });
+});
+
+test('an Android scroll keeps its touch, against other gestures and outside the viewport', async () => {
+  await renderTimeline();
+
+  expect(getByGestureTestId('timeline-scroll').config).toMatchObject({
+    disallowInterruption: true,
+    shouldCancelWhenOutside: false,
   });
 });
 

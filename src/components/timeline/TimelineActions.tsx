@@ -55,5 +55,6 @@ export function TimelineActions({ slidePage }: { slidePage: (direction: number) 
 }
 
 const styles = StyleSheet.create({
-  element: { position: 'absolute', width: MIN_TARGET_SIZE, height: MIN_TARGET_SIZE, zIndex: -1 },
+  // It lies above the scroll view, because a screen reader can skip an element that is covered.
+  element: { position: 'absolute', width: MIN_TARGET_SIZE, height: MIN_TARGET_SIZE, pointerEvents: 'none' },
 });

@@ -37,8 +37,13 @@ export function TimelineViewport({ pager }: { pager: Pager }): ReactNode {
   const selection = useSelection(findEvent);
   const session = useDragSession({ timeAxis, selection, slidePage: pager.slidePage });
 
-  // As a gesture, the scroll view cancels the other gestures on Android and is cancelled by them.
-  const scrollGesture = useNativeGesture();
+  // As a gesture, the scroll view cancels the other gestures on Android and is canceled by them. By default a tap
+  // that stops a fling would still place a draft, and a finger that leaves the viewport would end the scroll.
+  const scrollGesture = useNativeGesture({
+    testID: 'timeline-scroll',
+    disallowInterruption: true,
+    shouldCancelWhenOutside: false,
+  });
   const { zoomGesture, isZooming } = useZoomGesture(timeAxis, scrollGesture);
   const holdGesture = useHoldGesture({ session, hitAreas, selection });
   const tapGesture = useSlotTapGesture({ session, hitAreas, selection });
@@ -62,6 +67,8 @@ export function TimelineViewport({ pager }: { pager: Pager }): ReactNode {
             contentOffset={initialOffset}
             contentContainerStyle={isVertical ? styles.verticalContent : styles.horizontalContent}
             scrollEnabled={!isZooming}
+            // A pinch scrolls before the content has grown, and iOS would clamp the offset to the old size.
+            scrollToOverflowEnabled={isZooming}
             showsVerticalScrollIndicator={false}
             showsHorizontalScrollIndicator={false}
             scrollEventThrottle={1}
