@@ -142,3 +142,12 @@ test('a reminder of another todo keeps the input of the open editor', async () =
 
   expect(screen.getByDisplayValue('Call the bank')).toBeOnTheScreen();
 });
+
+test('a link that opens another screen closes the open sheet', async () => {
+  const { links } = await launchWithLink('hourworth://todo/Call');
+  await press(/^Folders/);
+
+  await emitUrl(links.incomingUrls, EVENT_LINK);
+
+  expect(screen.queryByText('A todo can sit in several folders.', { hidden: true })).toBeNull();
+});

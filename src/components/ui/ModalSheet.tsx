@@ -4,8 +4,9 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { AccessibilityInfo, BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -17,7 +18,7 @@ import { createThemedStyles } from './theme';
 export interface ModalSheetProps {
   title: string;
   message?: string;
-  /** Called after a drag down, a backdrop tap or Android back. The parent then unmounts the sheet. */
+  /** Called after a drag down, a backdrop tap, a back action or navigation. The parent then unmounts the sheet. */
   onClose: () => void;
   children: ReactNode;
 }
@@ -35,6 +36,15 @@ function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
   );
 }
 
+/** VoiceOver ignores only the siblings of a modal view, and this container is the screen's sibling. */
+function SheetContainer({ children }: PropsWithChildren): ReactNode {
+  return (
+    <View accessibilityViewIsModal pointerEvents="box-none" style={StyleSheet.absoluteFill}>
+      {children}
+    </View>
+  );
+}
+
 /**
  * Mount it only while it is open. The content renders in a portal outside the screen, so it receives form and
  * navigation state as props.
@@ -42,24 +52,36 @@ function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
 export function ModalSheet({ title, message, onClose, children }: ModalSheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
   const modalRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(false);
 
-  const handleBackPress = useEffectEvent(() => {
+  const closeSheet = useEffectEvent(() => {
     onClose();
     return true;
   });
 
   useEffect(() => {
+    const modal = modalRef.current;
     isMountedRef.current = true;
     Keyboard.dismiss();
-    modalRef.current?.present();
-    const backSubscription =
-      Platform.OS === 'android' ? BackHandler.addEventListener('hardwareBackPress', handleBackPress) : null;
+    modal?.present();
     return () => {
       isMountedRef.current = false;
-      backSubscription?.remove();
+      // The library leaves a sheet in its portal when it unmounts before the opening animation has begun.
+      modal?.dismiss();
     };
+  }, []);
+
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+
+  // A link can open another screen or tab, where the sheet would stay on top or take the next back press.
+  useEffect(() => navigation.addListener('blur', closeSheet), [navigation]);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', closeSheet);
+    return () => subscription.remove();
   }, []);
 
   // The library also reports the end of the closing animation that follows an unmount.
@@ -75,6 +97,7 @@ export function ModalSheet({ title, message, onClose, children }: ModalSheetProp
       topInset={insets.top + spacing.lg}
       animationConfigs={ANIMATION_CONFIG}
       keyboardBlurBehavior="restore"
+      containerComponent={SheetContainer}
       backdropComponent={SheetBackdrop}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
@@ -85,6 +108,7 @@ export function ModalSheet({ title, message, onClose, children }: ModalSheetProp
           aria-modal
           role="dialog"
           aria-label={title}
+          onAccessibilityEscape={onClose}
           style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
         >
           <View style={styles.header}>
