@@ -12,6 +12,8 @@ interface OverlayState {
   eventColors: EventColors;
   /** `update` keeps the identity of unchanged overlays. Returns false, after showing a toast, on failure. */
   updateOverlays: (update: (overlays: readonly EventOverlay[]) => readonly EventOverlay[]) => boolean;
+  /** Shows one more overlay without storing it, until the next change or a call with null. */
+  previewOverlay: (overlay: EventOverlay | null) => void;
 }
 
 function subtractOverlays(left: readonly EventOverlay[], right: readonly EventOverlay[]): EventOverlay[] {
@@ -39,6 +41,10 @@ export const getOverlayStore = defineStore<OverlayState>((context, set, get) => 
       }
       set({ overlays, eventColors: toEventColors(overlays) });
       return true;
+    },
+    previewOverlay: (overlay) => {
+      const { overlays } = get();
+      set({ eventColors: toEventColors(overlay ? [...overlays, overlay] : overlays) });
     },
   };
 });

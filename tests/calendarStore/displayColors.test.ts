@@ -75,6 +75,25 @@ describe.each(ALL_BACKENDS)('%s', (_name, createBackend) => {
     },
   );
 
+  test('deleting the occurrences one by one removes every color', async () => {
+    await addColoredSeries();
+
+    for (let events = await listEvents(store); events.length > 0; events = await listEvents(store)) {
+      await deleteEvent(context, events[0], 'thisEvent');
+    }
+
+    expect(loadEventColors(context.database)).toEqual(new Map());
+  });
+
+  test('the series keeps its color when one occurrence gets a new title and color', async () => {
+    const events = await addColoredSeries();
+    const choice = { color: 'green', calendarColor: 'gray' };
+
+    await updateEvent(context, events[1], { changes: { title: 'Review' }, scope: 'thisEvent', choice });
+
+    expect(await listColors()).toEqual(['red', 'green', 'red', 'blue']);
+  });
+
   test('a color follows a single event to another calendar', async () => {
     addEvent({ timing: buildTiming('2027-05-03 09:00') });
     const [event] = await listEvents(store);

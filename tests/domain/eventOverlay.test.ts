@@ -1,5 +1,5 @@
 import { moveFutureOverlays, moveOccurrenceOverlay, toEventColors } from '@/domain/events/eventOverlay';
-import { copyOverlaysToContinuation } from '@/domain/events/seriesOverlays';
+import { reconcileSeriesOverlays } from '@/domain/events/seriesOverlays';
 import { getOverlayColor } from '@/domain/visibleEvent';
 
 import { buildTiming } from '../support/buildEvents';
@@ -70,7 +70,7 @@ test('a series that continues under a new id keeps its colors', () => {
   const before = [...starts.map((start) => buildOccurrence(start)), namesake];
   const after = [...starts.slice(1).map((start) => buildOccurrence(start, 'continuation')), namesake];
 
-  const overlays = copyOverlaysToContinuation([RED_SERIES, buildOverlay('2027-05-24T09:00', 'blue')], {
+  const overlays = reconcileSeriesOverlays([RED_SERIES, buildOverlay('2027-05-24T09:00', 'blue')], {
     event: before[0],
     before,
     after,

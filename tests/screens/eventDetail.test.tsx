@@ -1,4 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
+
+import { getEventPalette } from '@/constants/eventColors';
+import { getPalette } from '@/constants/palettes';
 
 import { DEMO_CALENDARS } from '../../dev/sampleData/demoCalendar';
 import {
@@ -14,12 +17,17 @@ import {
   renderNewEventEditor,
 } from '../support/eventScreens';
 import { press, runAccessibilityAction, typeText } from '../support/interactions';
-import { renderApp, returnToForeground } from '../support/renderApp';
+import { advanceTime, renderApp, returnToForeground } from '../support/renderApp';
+import { getBlock } from '../support/timeline';
 
 const RED = '#DC2626';
 
 function createPendingPromise() {
   return new Promise(() => {});
+}
+
+function moveBlockLater() {
+  return runAccessibilityAction(getBlock('Write'), 'moveLater');
 }
 
 describe('Event Detail', () => {
@@ -36,6 +44,12 @@ describe('Event Detail', () => {
     await renderEventDetail(buildSeries());
 
     expect(screen.getByLabelText('Next 12 months, $120')).toBeOnTheScreen();
+  });
+
+  test('an occurrence that does not name its series shows no forecast', async () => {
+    await renderEventDetail(buildSingleEvent({ detachedFrom: { seriesId: 'Write', date: '2027-01-13' } }));
+
+    expect(screen.queryByLabelText(/^Next 12 months/)).not.toBeOnTheScreen();
   });
 
   test('with costs off, it shows no amount', async () => {
@@ -177,6 +191,20 @@ describe('a series', () => {
       start: Date.parse('2027-01-13T13:00'),
     });
   });
+
+  test('a change in the system calendar shows once that closes', async () => {
+    const { calendarStore } = await renderApp({ events: [buildSeries({ hasAttendees: true })] });
+    jest.spyOn(calendarStore, 'openInSystemCalendar').mockImplementation(async () => {
+      await new Promise((resolve) => setTimeout(resolve, 1000));
+      calendarStore.state.events[0].title = 'Review';
+    });
+    await moveBlockLater();
+
+    await press(/^Open in system calendar/);
+    await advanceTime(2000);
+
+    expect(getBlock('Review')).toBeOnTheScreen();
+  });
 });
 
 describe('a display color', () => {
@@ -210,6 +238,20 @@ describe('a display color', () => {
     expect(await listColors(standIns)).toEqual([RED, RED, RED, RED]);
   });
 
+  test('an occurrence keeps its own while the scope of a move is asked', async () => {
+    await renderEventEditor(buildSeries());
+    await press('Red', 'radio');
+    await press('Save');
+    await press('This event');
+    await press('Back');
+
+    await moveBlockLater();
+
+    expect(within(getBlock('Write')).getByText('Write')).toHaveStyle({
+      color: getEventPalette(RED, getPalette('light', 'graphite')).onTint,
+    });
+  });
+
   test('it is removed with its event', async () => {
     const standIns = await renderRedEvent(buildSingleEvent());
 
@@ -221,10 +263,6 @@ describe('a display color', () => {
 });
 
 describe('a move on the timeline', () => {
-  function moveBlockLater() {
-    return runAccessibilityAction(screen.getByRole('button', { name: /^Write, / }), 'moveLater');
-  }
-
   test('the block is at its new time before the write ends', async () => {
     const { calendarStore } = await renderApp({ events: [buildSingleEvent()] });
     jest.spyOn(calendarStore, 'updateEvent').mockImplementation(createPendingPromise);

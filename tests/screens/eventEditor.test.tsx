@@ -151,6 +151,12 @@ describe('reminders', () => {
     expect(calendarStore.state.events[0].reminderMinutes).toEqual([45, 60]);
   });
 
+  test('the row names each offset', async () => {
+    await renderEventEditor(buildSingleEvent({ reminderMinutes: [60, 10] }));
+
+    expect(screen.getByRole('button', { name: 'Reminders, 10 min and 1 hour before' })).toBeOnTheScreen();
+  });
+
   test('a sixth is refused', async () => {
     await renderEventEditor(buildSingleEvent({ reminderMinutes: [1, 2, 3, 4, 5] }));
     await press(/^Reminders/);
@@ -193,6 +199,12 @@ describe('a stored event', () => {
     await saveWithTitle('Edit');
 
     expect(updateEvent.mock.calls[0][1]).toStrictEqual({ title: 'Edit' });
+  });
+
+  test('a location on several lines is edited on several lines', async () => {
+    await renderEventEditor(buildSingleEvent({ location: 'Studio\n12 Mill Lane' }));
+
+    expect(screen.getByLabelText('Location')).toHaveProp('multiline', true);
   });
 
   test('a duplicate has its HTML notes byte for byte', async () => {

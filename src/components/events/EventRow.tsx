@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { PressTarget } from '@/components/ui/PressTarget';
 import { useColors } from '@/components/ui/theme';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { getEventPalette } from '@/constants/eventColors';
 import { radii, spacing } from '@/constants/tokens';
 import { getEventDayLabels, type EventDayLabels } from '@/domain/eventDayLabels';
@@ -27,8 +28,6 @@ const TIME_COLUMN_WIDTH_24H = 44;
 const STRIPE_WIDTH = 3;
 const STRIPE_HEIGHT = 32;
 const RECORD_STRIPE_SEGMENT_COUNT = 4;
-/** From this system font scale on, the times and the cost leave no room for a title between them. */
-const STACKED_FONT_SCALE = 1.4;
 /** A cost that takes more of the window's width than this moves below the title. */
 const MAX_COST_WIDTH_FRACTION = 0.27;
 const COST_CHARACTER_WIDTH = 9;
@@ -76,12 +75,13 @@ export function EventRow({ event, date, onPress }: EventRowProps): ReactNode {
   const formatters = useFormatters();
   const cost = getEventCost(event, useDisplayedRate());
   const { width, fontScale } = useWindowDimensions();
+  // With large text, the times and the cost leave no room for a title between them.
+  const isStacked = useIsLargeText();
 
   const { times, continuation } = getEventDayLabels(event, date, formatters);
   const timeText = times ? `${times.start} – ${times.end}` : 'All day';
   const costText = cost === null ? null : formatters.formatMoney(cost);
   const costWidth = (costText?.length ?? 0) * COST_CHARACTER_WIDTH * fontScale;
-  const isStacked = fontScale >= STACKED_FONT_SCALE;
   const isCostBelow = isStacked || costWidth > width * MAX_COST_WIDTH_FRACTION;
   const details = [formatRecordLabel(event), continuation, event.location.trim()].filter(Boolean);
   const subtitle = (isStacked ? [timeText, ...details] : details).join(' · ');

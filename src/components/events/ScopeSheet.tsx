@@ -4,7 +4,8 @@ import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import type { IconName } from '@/components/ui/Icon';
 import type { OccurrenceReference } from '@/domain/calendarEvent';
 import type { WriteScope } from '@/services/calendarStore';
-import { useServices } from '@/state/appContext';
+import { useAppContext } from '@/state/appContext';
+import { refreshCalendarData } from '@/state/calendarAccess';
 import { useShowToast } from '@/state/toast';
 
 import { getWriteErrorMessage } from './writeMessages';
@@ -41,13 +42,15 @@ export function ScopeSheet({
   isDanger,
   onAnswer,
 }: ScopeSheetProps): ReactNode {
-  const { calendarStore } = useServices();
+  const context = useAppContext();
   const showToast = useShowToast();
 
   function openSystemCalendar(): void {
     onAnswer(null);
-    calendarStore
+    context.services.calendarStore
       .openInSystemCalendar(reference)
+      // iOS shows the system's editor inside the app, so no return to the foreground follows.
+      .then(() => refreshCalendarData(context))
       .catch((error: unknown) =>
         showToast(getWriteErrorMessage(error, 'The system calendar couldn’t be opened')),
       );

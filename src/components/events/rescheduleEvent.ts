@@ -1,4 +1,9 @@
-import { getOccurrenceReference, type CalendarEvent, type TimedTiming } from '@/domain/calendarEvent';
+import {
+  getOccurrenceKey,
+  getOccurrenceReference,
+  type CalendarEvent,
+  type TimedTiming,
+} from '@/domain/calendarEvent';
 import { createDateFormatter } from '@/domain/dateFormat';
 import { toLocalDate } from '@/domain/localDate';
 import { getMinuteOfDay } from '@/domain/time';
@@ -9,6 +14,7 @@ import type { AppContextValue } from '@/state/appContext';
 import { refreshCalendarData } from '@/state/calendarAccess';
 import { applyEventChanges, replaceCachedEvent } from '@/state/events/eventCache';
 import { updateEvent } from '@/state/events/eventWrites';
+import { getOverlayStore } from '@/state/overlays';
 import { getSettingsStore } from '@/state/settings';
 import { getToastStore } from '@/state/toast';
 
@@ -52,13 +58,26 @@ function describeReschedule(
   };
 }
 
+/** Shows `event` at `timing` without writing it, and returns the function that puts it back. */
+function previewTiming(context: AppContextValue, event: CalendarEvent, timing: TimedTiming): () => void {
+  const { eventColors, previewOverlay } = getOverlayStore(context).getState();
+  const movedEvent = applyEventChanges(event, { timing });
+  // The color of one occurrence is keyed by its start.
+  const color = eventColors.get(getOccurrenceKey(getOccurrenceReference(event)));
+  if (color) previewOverlay({ ...getOccurrenceReference(movedEvent), color });
+  replaceCachedEvent(context.queryClient, event, movedEvent);
+  return () => {
+    if (color) previewOverlay(null);
+    replaceCachedEvent(context.queryClient, movedEvent, applyEventChanges(movedEvent, { timing: event }));
+  };
+}
+
 /** Shows `timing` before its first await. Resolves to null, with the event back in place, unless it was saved. */
 async function writeTiming(
   context: AppContextValue,
   { event, timing, getScope }: TimingWrite,
 ): Promise<CalendarEvent | null> {
-  const movedEvent = applyEventChanges(event, { timing });
-  replaceCachedEvent(context.queryClient, event, movedEvent);
+  const revertPreview = previewTiming(context, event, timing);
   try {
     const scope = await getScope();
     if (scope) return await updateEvent(context, event, { changes: { timing }, scope });
@@ -69,7 +88,7 @@ async function writeTiming(
     );
     getToastStore(context).getState().showToast(message);
   }
-  replaceCachedEvent(context.queryClient, movedEvent, applyEventChanges(event, {}));
+  revertPreview();
   void refreshCalendarData(context);
   return null;
 }

@@ -38,6 +38,15 @@ export function describeReminders(reminderMinutes: readonly number[]): string {
     : formatReminder(0);
 }
 
+/** `10 min before, and 1 alert set in another app`. Returns the empty string when there is no alarm. */
+export function describeAlarms(reminderMinutes: readonly number[], otherAlarmCount: number): string {
+  const descriptions = [
+    reminderMinutes.length > 0 && describeReminders(reminderMinutes),
+    otherAlarmCount > 0 && `${formatCount(otherAlarmCount, 'alert')} set in another app`,
+  ];
+  return descriptions.filter(Boolean).join(', and ');
+}
+
 export function parseReminderMinutes(text: string): { minutes: number } | { error: string } {
   const minutes = parseWholeNumber(text);
   if (minutes === null) return { error: 'Enter a whole number of minutes, like 45' };

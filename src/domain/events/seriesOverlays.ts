@@ -8,11 +8,15 @@ export interface ListingComparison {
   after: readonly CalendarEvent[];
 }
 
+function getSortableStart(event: CalendarEvent): number {
+  return event.isAllDay ? Date.parse(event.firstDate) : event.startMs;
+}
+
 /**
  * A calendar without exceptions removes one occurrence by ending the series and continuing it under a new id,
  * which no write reports. This gives the continuation the colors of its series.
  */
-export function copyOverlaysToContinuation(
+function copyOverlaysToContinuation(
   overlays: readonly EventOverlay[],
   { event, before, after }: ListingComparison,
   updatedEventId?: string,
@@ -26,12 +30,8 @@ export function copyOverlaysToContinuation(
     : overlays;
 }
 
-function getSortableStart(event: CalendarEvent): number {
-  return event.isAllDay ? Date.parse(event.firstDate) : event.startMs;
-}
-
 /** Removes the overlays of the parts of the series that no longer have an occurrence. */
-export function removeOrphanedOverlays(
+function removeOrphanedOverlays(
   overlays: readonly EventOverlay[],
   { event, before, after }: ListingComparison,
 ): EventOverlay[] {
@@ -43,4 +43,15 @@ export function removeOrphanedOverlays(
     overlays,
     [...seriesEventIds].filter((id) => !remainingIds.has(id)),
   );
+}
+
+/** Applies the effects that a write had on the rest of the series. `updatedEventId` is the id that it reported. */
+export function reconcileSeriesOverlays(
+  overlays: readonly EventOverlay[],
+  comparison: ListingComparison | null,
+  updatedEventId?: string,
+): readonly EventOverlay[] {
+  return comparison
+    ? removeOrphanedOverlays(copyOverlaysToContinuation(overlays, comparison, updatedEventId), comparison)
+    : overlays;
 }

@@ -9,8 +9,9 @@ import {
   setOverlay,
   setSeriesOverlay,
   type ColorChoice,
+  type EventOverlay,
 } from '@/domain/events/eventOverlay';
-import { copyOverlaysToContinuation, removeOrphanedOverlays } from '@/domain/events/seriesOverlays';
+import { reconcileSeriesOverlays } from '@/domain/events/seriesOverlays';
 import type { EventChanges, EventInput, WriteScope } from '@/services/calendarStore';
 
 import type { AppContextValue } from '../appContext';
@@ -56,16 +57,14 @@ export async function updateEvent(
   replaceCachedEvent(context.queryClient, event, updatedEvent);
 
   const { updateOverlays } = getOverlayStore(context).getState();
-  updateOverlays((overlays) => {
-    if (scope === 'thisEvent') {
-      const movedOverlays = moveOccurrenceOverlay(overlays, { event, updatedEvent, choice });
-      return comparison
-        ? copyOverlaysToContinuation(movedOverlays, comparison, updatedEvent.id)
-        : movedOverlays;
-    }
-    const movedOverlays = moveFutureOverlays(overlays, { event, updatedEvent, choice });
-    return comparison ? removeOrphanedOverlays(movedOverlays, comparison) : movedOverlays;
-  });
+  const moveOverlays = scope === 'thisEvent' ? moveOccurrenceOverlay : moveFutureOverlays;
+  updateOverlays((overlays) =>
+    reconcileSeriesOverlays(
+      moveOverlays(overlays, { event, updatedEvent, choice }),
+      comparison,
+      updatedEvent.id,
+    ),
+  );
   void refreshCalendarData(context);
   return updatedEvent;
 }
@@ -84,6 +83,21 @@ export function recolorEvent(
   );
 }
 
+function removeOverlays(
+  overlays: readonly EventOverlay[],
+  event: CalendarEvent,
+  scope: WriteScope,
+): EventOverlay[] {
+  switch (scope) {
+    case 'thisEvent':
+      return removeOccurrenceOverlay(overlays, event);
+    case 'futureEvents':
+      return removeFutureOverlays(overlays, event);
+    case 'allEvents':
+      return removeEventOverlays(overlays, [event.id, event.seriesId]);
+  }
+}
+
 export async function deleteEvent(
   context: AppContextValue,
   event: CalendarEvent,
@@ -95,16 +109,6 @@ export async function deleteEvent(
   replaceCachedEvent(context.queryClient, event, null);
 
   const { updateOverlays } = getOverlayStore(context).getState();
-  updateOverlays((overlays) => {
-    if (scope === 'thisEvent') {
-      const remainingOverlays = removeOccurrenceOverlay(overlays, event);
-      return comparison ? copyOverlaysToContinuation(remainingOverlays, comparison) : remainingOverlays;
-    }
-    const remainingOverlays =
-      scope === 'allEvents'
-        ? removeEventOverlays(overlays, [event.id, event.seriesId])
-        : removeFutureOverlays(overlays, event);
-    return comparison ? removeOrphanedOverlays(remainingOverlays, comparison) : remainingOverlays;
-  });
+  updateOverlays((overlays) => reconcileSeriesOverlays(removeOverlays(overlays, event, scope), comparison));
   void refreshCalendarData(context);
 }

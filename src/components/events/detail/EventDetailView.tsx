@@ -1,15 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { ActionButton } from '@/components/ui/ActionButton';
 import { LinkedText } from '@/components/ui/LinkedText';
 import { ListItem } from '@/components/ui/ListItem';
 import { BackHeader, HeaderTextButton } from '@/components/ui/ScreenHeader';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Surface } from '@/components/ui/Surface';
-import { spacing } from '@/constants/tokens';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import {
   getEventTiming,
   getOccurrenceReference,
@@ -23,6 +21,7 @@ import { useSetting } from '@/state/settings';
 
 import { useCompanionHandOff } from '../tracking/useCompanionHandOff';
 import { useRecordHere } from '../tracking/useRecordHere';
+import { EventActions } from './EventActions';
 import { EventFacts } from './EventFacts';
 import { EventHeading } from './EventHeading';
 import { EventTotals } from './EventTotals';
@@ -42,6 +41,7 @@ export function EventDetailView({
   onDeleted,
 }: ShownEvent & { onDeleted: () => void }): ReactNode {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const calendarRoles = useSetting('calendarRoles');
   const eventColors = useEventColors();
   const visibleEvent = toVisibleEvent(event, calendar, { calendarRoles, eventColors });
@@ -67,6 +67,14 @@ export function EventDetailView({
     });
   }
 
+  const actions = (
+    <EventActions
+      onTrack={trackEvent}
+      onDuplicate={duplicateEvent}
+      onDelete={calendar.isWritable ? askToDelete : undefined}
+    />
+  );
+
   return (
     <ScreenLayout
       header={
@@ -75,33 +83,15 @@ export function EventDetailView({
           trailing={calendar.isWritable && <HeaderTextButton label="Edit" onPress={editEvent} />}
         />
       }
-      footer={
-        <>
-          <ActionButton label="Track in companion app" icon="timer-outline" onPress={trackEvent} />
-          <View style={styles.buttonRow}>
-            <ActionButton
-              label="Duplicate"
-              icon="copy-outline"
-              variant="secondary"
-              onPress={duplicateEvent}
-              style={styles.button}
-            />
-            {calendar.isWritable && (
-              <ActionButton
-                label="Delete"
-                icon="trash-outline"
-                variant="danger"
-                onPress={askToDelete}
-                style={styles.button}
-              />
-            )}
-          </View>
-        </>
-      }
+      // With large text, pinned buttons would cover half of the screen.
+      footer={!isLargeText && actions}
     >
       <EventHeading event={visibleEvent} calendar={calendar} />
-      <EventTotals event={visibleEvent} />
+      <EventTotals event={visibleEvent} details={details} />
       <EventFacts event={event} details={details} />
+      <Surface>
+        <ListItem title="Record here" icon="stopwatch-outline" onPress={recordHere} />
+      </Surface>
       {event.notes.trim() !== '' && (
         <>
           <SectionTitle title="Notes" />
@@ -110,16 +100,9 @@ export function EventDetailView({
           </Surface>
         </>
       )}
-      <Surface>
-        <ListItem title="Record here" icon="stopwatch-outline" onPress={recordHere} />
-      </Surface>
+      {isLargeText && actions}
       {installSheet}
       {deleteSheet}
     </ScreenLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  buttonRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, minWidth: '48%' },
-});

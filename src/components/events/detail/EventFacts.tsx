@@ -6,11 +6,11 @@ import type { IconName } from '@/components/ui/Icon';
 import { IconBox } from '@/components/ui/IconBox';
 import { LinkedText } from '@/components/ui/LinkedText';
 import { ListGroup } from '@/components/ui/Surface';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { spacing } from '@/constants/tokens';
 import type { CalendarEvent } from '@/domain/calendarEvent';
-import { describeReminders } from '@/domain/events/reminders';
+import { describeAlarms } from '@/domain/events/reminders';
 import { describeRecurrence } from '@/domain/events/repeatDescription';
-import { formatCount } from '@/domain/text';
 import type { EventDetails } from '@/services/calendarStore';
 import { useDensityTokens, useFormatters } from '@/state/display';
 
@@ -26,19 +26,12 @@ interface Fact {
   hasLinks?: boolean;
 }
 
-function describeAlarms({ reminderMinutes, otherAlarmCount }: EventDetails): string {
-  const descriptions = [
-    reminderMinutes.length > 0 && describeReminders(reminderMinutes),
-    otherAlarmCount > 0 && `${formatCount(otherAlarmCount, 'alert')} set in another app`,
-  ];
-  return descriptions.filter(Boolean).join(', and ');
-}
-
 function FactRow({ icon, text, hasLinks }: Fact): ReactNode {
   const { rowMinHeight, rowPadding } = useDensityTokens();
+  const isLargeText = useIsLargeText();
   return (
     <View style={[styles.row, { minHeight: rowMinHeight, paddingVertical: rowPadding }]}>
-      <IconBox name={icon} />
+      {!isLargeText && <IconBox name={icon} />}
       <View style={styles.text}>{hasLinks ? <LinkedText text={text} /> : <AppText>{text}</AppText>}</View>
     </View>
   );
@@ -51,7 +44,10 @@ export function EventFacts({ event, details }: EventFactsProps): ReactNode {
     { icon: 'repeat-outline', text: event.isRecurring ? repeatText : '' },
     { icon: 'location-outline', text: event.location.trim(), hasLinks: true },
     { icon: 'link-outline', text: event.url.trim(), hasLinks: true },
-    { icon: 'notifications-outline', text: details ? describeAlarms(details) : '' },
+    {
+      icon: 'notifications-outline',
+      text: details ? describeAlarms(details.reminderMinutes, details.otherAlarmCount) : '',
+    },
     { icon: 'people-outline', text: details?.hasAttendees ? 'Has guests' : '' },
   ];
   const facts = allFacts.filter((fact) => fact.text !== '');

@@ -5,13 +5,23 @@ import { formatEventDuration } from '@/domain/events/eventTimeLines';
 import { formatDuration } from '@/domain/timeFormat';
 import { getEventCost } from '@/domain/totals';
 import type { VisibleEvent } from '@/domain/visibleEvent';
+import type { EventDetails } from '@/services/calendarStore';
 import { useDisplayedRate, useFormatters } from '@/state/display';
-import { useSeriesForecast } from '@/state/events/eventDetails';
+import { useSeriesForecast } from '@/state/events/seriesForecast';
 
-export function EventTotals({ event }: { event: VisibleEvent }): ReactNode {
+interface EventTotalsProps {
+  event: VisibleEvent;
+  /** Undefined while it loads. */
+  details: EventDetails | undefined;
+}
+
+export function EventTotals({ event, details }: EventTotalsProps): ReactNode {
   const { formatMoney, formatShortMoney } = useFormatters();
   const cost = getEventCost(event, useDisplayedRate());
-  const forecast = useSeriesForecast(event);
+  // On iOS, an occurrence that was changed on its own does not name its series.
+  const isSeriesUnknown = details?.recurrence?.rule === null && event.seriesId === event.id;
+  const hasForecast = event.isRecurring && !event.isAllDay && !isSeriesUnknown;
+  const forecast = useSeriesForecast(event, hasForecast);
 
   function formatForecast(): string {
     if (!forecast) return '–';
@@ -20,7 +30,6 @@ export function EventTotals({ event }: { event: VisibleEvent }): ReactNode {
 
   const costItems: TotalsBarItem[] =
     cost === null ? [] : [{ label: 'Cost', value: formatMoney(cost), tone: 'cost' }];
-  const hasForecast = event.isRecurring && !event.isAllDay;
   const forecastItems = hasForecast ? [{ label: 'Next 12 months', value: formatForecast() }] : [];
   return (
     <TotalsBar

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { ColorSwatch } from '@/components/ui/ColorSwatch';
 import { Surface } from '@/components/ui/Surface';
 import { useColors } from '@/components/ui/theme';
+import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { EVENT_SWATCHES, getEventPalette } from '@/constants/eventColors';
 import { spacing } from '@/constants/tokens';
 
@@ -19,6 +20,7 @@ export function ColorField({
 }): ReactNode {
   const colors = useColors();
   const { field } = useController({ control, name: 'color' });
+  const swatchStyle = useIsNarrow() ? styles.fivePerRow : styles.sevenPerRow;
   return (
     <Surface role="radiogroup" aria-label="Color" style={styles.grid}>
       <ColorSwatch
@@ -27,7 +29,7 @@ export function ColorField({
         icon="calendar-clear"
         isSelected={EVENT_SWATCHES.every(({ color }) => color !== field.value)}
         onPress={() => field.onChange(null)}
-        style={styles.swatch}
+        style={swatchStyle}
       />
       {EVENT_SWATCHES.map(({ name, color }) => (
         <ColorSwatch
@@ -36,7 +38,7 @@ export function ColorField({
           color={getEventPalette(color, colors).solid}
           isSelected={color === field.value}
           onPress={() => field.onChange(color)}
-          style={styles.swatch}
+          style={swatchStyle}
         />
       ))}
     </Surface>
@@ -45,6 +47,6 @@ export function ColorField({
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', padding: spacing.sm },
-  // Seven to a row where they fit.
-  swatch: { width: '14.28%' },
+  sevenPerRow: { width: '14.28%' },
+  fivePerRow: { width: '20%' },
 });

@@ -1,9 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { DateSheet, TimeSheet } from '@/components/ui/DateTimeSheet';
+import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { spacing } from '@/constants/tokens';
 import { getYearRange, isDateInRange, type LocalDate } from '@/domain/localDate';
 import { useToday } from '@/state/clock';
@@ -18,14 +19,12 @@ interface DateTimeRowProps {
   time?: { minuteOfDay: number; onChange: (minuteOfDay: number) => void };
 }
 
-/** In a narrower window a date of this year drops its year, so that both chips stay on one line. */
-const MIN_FULL_DATE_WINDOW_WIDTH = 360;
-
 export function DateTimeRow({ title, name, date, onDateChange, time }: DateTimeRowProps): ReactNode {
   const { formatDate, formatShortDate, formatTime } = useFormatters();
   const { rowMinHeight, rowPadding, rowText } = useDensityTokens();
   const [openPicker, setOpenPicker] = useState<'date' | 'time' | null>(null);
-  const isNarrow = useWindowDimensions().width < MIN_FULL_DATE_WINDOW_WIDTH;
+  // In a narrow window a date of this year drops its year, so that both chips stay on one line.
+  const isNarrow = useIsNarrow();
   const isThisYear = isDateInRange(date, getYearRange(useToday()));
   const closePicker = (): void => setOpenPicker(null);
   return (

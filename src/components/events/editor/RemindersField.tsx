@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
 import { ListItem } from '@/components/ui/ListItem';
-import { describeReminders } from '@/domain/events/reminders';
+import { describeAlarms } from '@/domain/events/reminders';
 import { useNotificationPermission } from '@/state/notificationPermission';
 
 import { RemindersSheet } from './RemindersSheet';
@@ -19,7 +19,8 @@ export function RemindersField({
   const { requestOnce } = useNotificationPermission();
   const [isOpen, setIsOpen] = useState(false);
   const reminderMinutes = field.value;
-  const isCounted = reminderMinutes.length > 1 || otherAlarmCount > 0;
+  const description = describeAlarms(reminderMinutes, otherAlarmCount) || 'None';
+  const fitsBesideTitle = reminderMinutes.length <= 1 && otherAlarmCount === 0;
 
   function changeReminders(nextMinutes: number[]): void {
     field.onChange(nextMinutes);
@@ -31,9 +32,8 @@ export function RemindersField({
       <ListItem
         title="Reminders"
         icon="notifications-outline"
-        value={
-          isCounted ? `${reminderMinutes.length + otherAlarmCount} set` : describeReminders(reminderMinutes)
-        }
+        value={fitsBesideTitle ? description : undefined}
+        subtitle={fitsBesideTitle ? undefined : description}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

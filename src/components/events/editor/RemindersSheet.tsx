@@ -73,7 +73,7 @@ export function RemindersSheet({
   return (
     <ModalSheet
       title="Reminders"
-      message={`Choose up to ${MAX_REMINDER_COUNT}.${keptNote}`}
+      message={`Choose up to ${MAX_REMINDER_COUNT}, or add your own in minutes.${keptNote}`}
       onClose={onClose}
     >
       <View style={styles.chips}>
@@ -92,7 +92,7 @@ export function RemindersSheet({
       <Surface style={styles.customRow}>
         <TextField
           label="Custom minutes before"
-          placeholder="Custom, in minutes"
+          placeholder="Minutes"
           inputMode="numeric"
           isInSheet
           value={customText}

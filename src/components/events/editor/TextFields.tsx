@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,6 +6,7 @@ import { IconBox } from '@/components/ui/IconBox';
 import { SettingsNote } from '@/components/ui/SettingsNote';
 import { Surface } from '@/components/ui/Surface';
 import { TextField } from '@/components/ui/TextField';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { spacing } from '@/constants/tokens';
 
 import type { EventFormControl } from './useEventForm';
@@ -40,12 +41,17 @@ export function TitleField({ control, autoFocus }: FieldProps & { autoFocus: boo
 
 export function LocationField({ control }: FieldProps): ReactNode {
   const { field } = useController({ control, name: 'location' });
+  const isLargeText = useIsLargeText();
+  // Calendar apps store an address on several lines, which a single-line field would join.
+  const [isMultiline] = useState(field.value.includes('\n'));
   return (
     <View style={styles.locationRow}>
-      <IconBox name="location-outline" />
+      {!isLargeText && <IconBox name="location-outline" />}
       <TextField
         label="Location"
         placeholder="Add a location"
+        multiline={isMultiline}
+        submitBehavior="blurAndSubmit"
         returnKeyType="done"
         value={field.value}
         onChangeText={field.onChange}
@@ -79,7 +85,7 @@ export function NotesField({ control, isHtml }: FieldProps & { isHtml: boolean }
 }
 
 const styles = StyleSheet.create({
-  locationRow: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.lg },
-  locationField: { flex: 1, paddingLeft: spacing.md },
+  locationRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingLeft: spacing.lg },
+  locationField: { flex: 1, paddingLeft: 0 },
   notes: { minHeight: NOTES_MIN_HEIGHT },
 });

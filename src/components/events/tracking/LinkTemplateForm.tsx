@@ -9,6 +9,7 @@ import { AppText } from '@/components/ui/AppText';
 import { ListGroup } from '@/components/ui/Surface';
 import { TextField } from '@/components/ui/TextField';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { spacing } from '@/constants/tokens';
 import {
   COMPANION_PLACEHOLDERS,
@@ -36,6 +37,7 @@ export function LinkTemplateForm({ isVisible }: { isVisible: boolean }): ReactNo
   const savedTemplate = useSetting('companionLinkTemplate');
   const updateSettings = useUpdateSettings();
   const showToast = useShowToast();
+  const isLargeText = useIsLargeText();
   const { control, handleSubmit, reset } = useForm({
     defaultValues: { template: savedTemplate ?? '' },
     resolver: zodResolver(formSchema),
@@ -70,13 +72,18 @@ export function LinkTemplateForm({ isVisible }: { isVisible: boolean }): ReactNo
         />
         <View style={styles.legend}>
           {COMPANION_PLACEHOLDERS.map((placeholder) => (
-            <View key={placeholder} style={styles.legendRow}>
+            <View key={placeholder} style={!isLargeText && styles.legendRow}>
               <AppText
                 variant="label"
                 weight="semibold"
                 style={styles.placeholder}
               >{`{${placeholder}}`}</AppText>
-              <AppText variant="label" weight="regular" tone="mutedText" style={styles.description}>
+              <AppText
+                variant="label"
+                weight="regular"
+                tone="mutedText"
+                style={!isLargeText && styles.description}
+              >
                 {PLACEHOLDER_DESCRIPTIONS[placeholder]}
               </AppText>
             </View>
