@@ -38,7 +38,7 @@ type TextOptions = {
 /**
  * Draws all three widgets. The directive turns this function into source text that runs alone in a separate
  * runtime, so it can use only its own declarations and the @expo/ui exports, under their exported names.
- * That runtime reports no size and ignores `weight`, so the lengths are fixed dp that fit the minimum sizes in
+ * That runtime reports no size and ignores `weight`, so the lengths are fixed whole dp that fit the minimum sizes in
  * `widgetDefinitions.json`. A row or column holds at most ten children.
  */
 export function AndroidWidgetLayout(
@@ -110,8 +110,11 @@ export function AndroidWidgetLayout(
   const content = timeline.contents[frame.contentIndex] as WidgetContent;
 
   function renderList(list: WidgetList): ReactElement {
-    const timeModifiers = [width(list.timeLabelLength * CHARACTER_WIDTH + 20), padding(7, 0, 0, 0)];
-    const costWidth = list.costLabelLength * CHARACTER_WIDTH + 8;
+    const timeModifiers = [
+      width(Math.ceil(list.timeLabelLength * CHARACTER_WIDTH) + 20),
+      padding(7, 0, 0, 0),
+    ];
+    const costWidth = Math.ceil(list.costLabelLength * CHARACTER_WIDTH) + 8;
     return (
       <Column modifiers={[fillMaxWidth(), height(5 * ROW_HEIGHT), padding(10, 0, 10, 0)]}>
         {list.rows.map((row, index) => (

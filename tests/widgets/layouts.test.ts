@@ -188,6 +188,18 @@ if (Platform.OS === 'android') {
       expect(Math.max(...childCounts)).toBeLessThanOrEqual(10);
     });
 
+    test('it stays below the 500 views that Android draws, of which a link takes two more', () => {
+      const tree = renderWidget(name, { time });
+
+      expect(listNodes(tree).length + 2 * listUrls(tree).length).toBeLessThan(500);
+    });
+
+    test('every length is a whole number, as the native modifiers declare', () => {
+      const values = listModifiers(renderWidget(name, { time })).flatMap(Object.values);
+
+      expect(values.filter((value) => typeof value === 'number' && !Number.isInteger(value))).toEqual([]);
+    });
+
     test('it uses only modifiers that Android applies', () => {
       const types = listModifiers(renderWidget(name, { time })).map((modifier) => modifier.$type);
 
