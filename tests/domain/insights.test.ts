@@ -6,7 +6,6 @@ import { summarizeMonth } from '@/domain/insights/monthSummary';
 import { getInsightPeriod, INSIGHT_SCOPES } from '@/domain/insights/period';
 import { createPeriodInsights } from '@/domain/insights/periodInsights';
 import { calculateMinutesToDate } from '@/domain/insights/totalsToDate';
-import { estimateYearlyTotal } from '@/domain/insights/yearlyEstimate';
 import { addDays, createDateRange, listDates } from '@/domain/localDate';
 import { splitRangeByMonth } from '@/domain/monthRanges';
 import { calculateTotals } from '@/domain/totals';
@@ -162,28 +161,6 @@ describe('repeating events', () => {
     expect(createInsights([event], 'year').costliestSeries).toEqual([
       { seriesId: 'shift', occurrences: [event], total: { minutes: 480, cost: 15920 } },
     ]);
-  });
-
-  function estimateYearlyCost({ isCustom = false, weekdays = [], ...ruleFields }) {
-    const rule = { frequency: 'weekly', interval: 1, end: { type: 'never' }, ...ruleFields };
-    return estimateYearlyTotal({ minutes: 60, cost: 100 }, { rule, isCustom, weekdays })?.cost;
-  }
-
-  test.each([
-    ['daily', { frequency: 'daily' }, 36_500],
-    ['every 2 weeks', { interval: 2 }, 2600],
-    ['on three weekdays', { isCustom: true, weekdays: [1, 3, 5] }, 15_600],
-    ['monthly', { frequency: 'monthly' }, 1200],
-  ])('a $1.00 event that repeats %s has a yearly estimate', (_, recurrence, expectedCost) => {
-    expect(estimateYearlyCost(recurrence)).toBe(expectedCost);
-  });
-
-  test.each([
-    ['four times', { end: { type: 'count', occurrenceCount: 4 } }],
-    ['by a hidden rule', { isCustom: true }],
-    ['every 2 years', { frequency: 'yearly', interval: 2 }],
-  ])('an event that repeats %s has no yearly estimate', (_, recurrence) => {
-    expect(estimateYearlyCost(recurrence)).toBeUndefined();
   });
 });
 

@@ -2,24 +2,23 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { PressTarget } from '@/components/ui/PressTarget';
 import { createThemedStyles, useColors } from '@/components/ui/theme';
 import { BORDER_WIDTH, radii, spacing, textVariants } from '@/constants/tokens';
-import { formatAxisLabel, formatBarName } from '@/domain/insights/insightLabels';
+import { formatAxisLabel } from '@/domain/insights/insightLabels';
 import type { InsightScope } from '@/domain/insights/period';
 import type { ChartBar } from '@/domain/insights/periodInsights';
 import { isDateInRange } from '@/domain/localDate';
+import { estimateTextWidth } from '@/domain/timeline/blockContent';
 import { useToday } from '@/state/clock';
-import { useFormatters } from '@/state/display';
 
+import { BarButton } from './BarButton';
 import { getSegmentColor } from './segmentColor';
-import { useCardTextFit } from './useCardTextFit';
+import { useCardTextWidth } from './useCardTextWidth';
 import { useTotalFormat } from './useTotalFormat';
 
 export interface BarsProps {
   scope: InsightScope;
   bars: readonly ChartBar[];
-  onOpenBar: (bar: ChartBar) => void;
 }
 
 const MAX_BAR_HEIGHT = 112;
@@ -29,15 +28,13 @@ const PLOT_HEIGHT = MAX_BAR_HEIGHT + spacing.xl;
 const AXIS_LABEL_WIDTH = 44;
 export const CHART_HEIGHT = PLOT_HEIGHT + spacing.sm + textVariants.caption.lineHeight;
 
-function BarStack({
-  bar,
-  height,
-  isNarrow,
-}: {
+interface BarStackProps {
   bar: ChartBar;
   height: number;
   isNarrow: boolean;
-}): ReactNode {
+}
+
+function BarStack({ bar, height, isNarrow }: BarStackProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   return (
@@ -59,7 +56,7 @@ function BarStack({
   );
 }
 
-function AxisLabels({ scope, bars }: Omit<BarsProps, 'onOpenBar'>): ReactNode {
+function AxisLabels({ scope, bars }: BarsProps): ReactNode {
   const styles = useStyles();
   const today = useToday();
   return (
@@ -89,16 +86,17 @@ function AxisLabels({ scope, bars }: Omit<BarsProps, 'onOpenBar'>): ReactNode {
 }
 
 /** Bars stacked by calendar. Each shows its figure if all figures fit; otherwise a line marks the highest. */
-export function BarChart({ scope, bars, onOpenBar }: BarsProps): ReactNode {
+export function BarChart({ scope, bars }: BarsProps): ReactNode {
   const styles = useStyles();
-  const formatters = useFormatters();
-  const { formatShortFigure, describeTotal } = useTotalFormat();
-  const doesTextFit = useCardTextFit(bars.length);
+  const { formatShortFigure } = useTotalFormat();
+  const columnWidth = useCardTextWidth() / bars.length;
 
   const highestTotal = bars
     .map(({ total }) => total)
     .reduce((highest, total) => (total.minutes > highest.minutes ? total : highest));
-  const showsFigures = bars.every(({ total }) => doesTextFit(formatShortFigure(total), 'caption'));
+  const showsFigures = bars.every(
+    ({ total }) => estimateTextWidth(formatShortFigure(total), textVariants.caption.fontSize) <= columnWidth,
+  );
 
   return (
     <View>
@@ -111,13 +109,7 @@ export function BarChart({ scope, bars, onOpenBar }: BarsProps): ReactNode {
       )}
       <View style={styles.plot}>
         {bars.map((bar) => (
-          <PressTarget
-            key={bar.range.firstDate}
-            label={`${formatBarName(scope, bar.range.firstDate, formatters)}, ${describeTotal(bar.total)}`}
-            accessibilityHint="Opens in the calendar"
-            onPress={() => onOpenBar(bar)}
-            style={styles.column}
-          >
+          <BarButton key={bar.range.firstDate} scope={scope} bar={bar} style={styles.column}>
             {showsFigures && bar.total.minutes > 0 && (
               <AppText variant="caption" tone="mutedText" isScaleCapped>
                 {formatShortFigure(bar.total)}
@@ -128,7 +120,7 @@ export function BarChart({ scope, bars, onOpenBar }: BarsProps): ReactNode {
               height={Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * bar.total.minutes) / highestTotal.minutes)}
               isNarrow={scope !== 'week'}
             />
-          </PressTarget>
+          </BarButton>
         ))}
       </View>
       <AxisLabels scope={scope} bars={bars} />

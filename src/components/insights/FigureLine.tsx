@@ -20,6 +20,12 @@ export function FigureLine({ title, children }: { title: string; children: React
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.md },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+  },
   title: { flexGrow: 1, flexShrink: 1 },
 });

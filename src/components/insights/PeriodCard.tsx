@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { usePeriodFormat } from '@/components/themes/usePeriodFormat';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { Surface } from '@/components/ui/Surface';
 import { spacing } from '@/constants/tokens';
 import type { InsightPeriod } from '@/domain/insights/period';
-
-import { usePeriodFormat } from './usePeriodFormat';
 
 interface PeriodCardProps {
   period: InsightPeriod;

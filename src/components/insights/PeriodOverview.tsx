@@ -52,7 +52,7 @@ export function PeriodOverviewSkeleton(): ReactNode {
   return (
     <View style={[styles.content, styles.skeleton]}>
       <LoadingSkeleton height={textVariants.display.lineHeight} width="60%" />
-      <LoadingSkeleton height={textVariants.label.lineHeight} width="85%" />
+      <LoadingSkeleton height={2 * textVariants.label.lineHeight} width="85%" />
       <LoadingSkeleton height={CHART_HEIGHT + MIN_TARGET_SIZE} />
     </View>
   );
@@ -62,26 +62,21 @@ export function PeriodOverviewSkeleton(): ReactNode {
 export function PeriodOverview({ insights }: { insights: PeriodInsights }): ReactNode {
   const { period, planned, bars } = insights;
   const today = useToday();
-  const openPeriod = useOpenPeriod();
   const { showsCost, formatFigure } = useTotalFormat();
   const [isListShown, setIsListShown] = useState(false);
   if (planned.minutes === 0) return <EmptyPeriod period={period} />;
 
-  const plannedText = showsCost ? `${formatDuration(planned.minutes)} planned` : 'Planned';
-  const barView = period.scope === 'year' ? 'month' : 'day';
+  const plannedText = showsCost ? `${formatDuration(planned.minutes)} planned` : 'Planned time';
   const Bars = isListShown ? BarList : BarChart;
   return (
     <>
       <View style={styles.content}>
         <HeadlineFigure text={formatFigure(planned)} />
+        <AppText variant="label">{plannedText}</AppText>
         <AppText variant="label" weight="regular" tone="mutedText" style={styles.comparison}>
-          {`${plannedText} · ${formatComparison(insights, today, formatFigure)}`}
+          {formatComparison(insights, today, formatFigure)}
         </AppText>
-        <Bars
-          scope={period.scope}
-          bars={bars}
-          onOpenBar={({ range }) => openPeriod(range.firstDate, barView)}
-        />
+        <Bars scope={period.scope} bars={bars} />
       </View>
       <Separator />
       <ActionButton

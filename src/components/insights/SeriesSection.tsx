@@ -5,17 +5,16 @@ import { AppText } from '@/components/ui/AppText';
 import { PressTarget } from '@/components/ui/PressTarget';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { ListGroup } from '@/components/ui/Surface';
-import { getEventDateRange, getOccurrenceReference } from '@/domain/calendarEvent';
+import { getOccurrenceReference } from '@/domain/calendarEvent';
 import { describeRecurrence } from '@/domain/events/repeatDescription';
 import type { InsightScope } from '@/domain/insights/period';
 import type { PeriodInsights, SeriesTotal } from '@/domain/insights/periodInsights';
-import { estimateYearlyTotal } from '@/domain/insights/yearlyEstimate';
 import { findNextOrLastOccurrence } from '@/domain/occurrenceChoice';
 import { formatCount } from '@/domain/text';
-import { calculateTotals } from '@/domain/totals';
 import { useNowMs } from '@/state/clock';
-import { useDisplayedRate, useFormatters } from '@/state/display';
+import { useFormatters } from '@/state/display';
 import { useEventDetails } from '@/state/events/eventDetails';
+import { useSeriesForecast } from '@/state/events/seriesForecast';
 
 import { FigureLine } from './FigureLine';
 import { rowStyles } from './rowStyles';
@@ -25,18 +24,16 @@ import { useTotalFormat } from './useTotalFormat';
 function SeriesRow({ series, scope }: { series: SeriesTotal; scope: InsightScope }): ReactNode {
   const event = findNextOrLastOccurrence(series.occurrences, useNowMs());
   const recurrence = useEventDetails(getOccurrenceReference(event)).details?.recurrence;
-  const rate = useDisplayedRate();
+  const forecast = useSeriesForecast(event, scope !== 'year');
   const openEvent = useOpenEvent();
   const { formatDate } = useFormatters();
-  const { formatShortFigure, describeTotal } = useTotalFormat();
+  const { showsCost, formatShortFigure, describeTotal } = useTotalFormat();
 
-  const occurrenceTotal = calculateTotals([event], getEventDateRange(event), rate).planned;
-  // A year already shows the real figure.
-  const yearlyTotal =
-    recurrence && scope !== 'year' ? estimateYearlyTotal(occurrenceTotal, recurrence) : null;
   const pattern = recurrence ? describeRecurrence(recurrence, formatDate) : 'Repeats';
-  const extent = yearlyTotal
-    ? `About ${formatShortFigure(yearlyTotal)} a year`
+  // A year is a long-term figure itself, and a series that has ended has nothing ahead.
+  const showsForecast = scope !== 'year' && forecast && forecast.minutes > 0;
+  const extent = showsForecast
+    ? `${formatShortFigure(forecast)} in the next 12 months`
     : `${formatCount(series.occurrences.length, 'time')} this ${scope}`;
   return (
     <PressTarget
@@ -50,7 +47,7 @@ function SeriesRow({ series, scope }: { series: SeriesTotal; scope: InsightScope
       <AppText variant="label" weight="regular" tone="mutedText">
         {pattern}
       </AppText>
-      <AppText variant="label" tone={rate && yearlyTotal ? 'cost' : 'mutedText'}>
+      <AppText variant="label" tone={showsCost && showsForecast ? 'cost' : 'mutedText'}>
         {extent}
       </AppText>
     </PressTarget>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { usePeriodFormat } from '@/components/insights/usePeriodFormat';
+import { usePeriodFormat } from '@/components/themes/usePeriodFormat';
 import { SCOPE_LABELS } from '@/domain/goalTheme';
 import type { ThemeResult } from '@/domain/search/themeSearch';
 

@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { FieldError } from '@/components/ui/FieldError';
 import { TextField } from '@/components/ui/TextField';
 import { createThemedStyles, useColors } from '@/components/ui/theme';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { getReadableColor, mixColors } from '@/constants/contrast';
 import { radii, spacing } from '@/constants/tokens';
 import { SCOPE_LABELS } from '@/domain/goalTheme';
@@ -19,6 +20,7 @@ const MAX_TITLE_LENGTH = 80;
 export function LifeThemeCard({ drafts, onFocus }: { drafts: ThemeDrafts; onFocus: () => void }): ReactNode {
   const styles = useStyles();
   const { accent, onAccent } = useColors();
+  const isLargeText = useIsLargeText();
   const mutedColor = getReadableColor(mixColors(onAccent, accent, MUTED_MIX_PERCENT), accent);
   const { text, error } = drafts.getDraft(LIFE_PERIOD);
   return (
@@ -29,11 +31,10 @@ export function LifeThemeCard({ drafts, onFocus }: { drafts: ThemeDrafts; onFocu
         </AppText>
         <TextField
           label="Life theme"
-          variant={text.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+          variant={isLargeText || text.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
           placeholder="What do you want your life to be about?"
           placeholderTextColor={mutedColor}
           cursorColor={onAccent}
-          selectionColor={mutedColor}
           multiline
           scrollEnabled={false}
           returnKeyType="done"
@@ -44,7 +45,7 @@ export function LifeThemeCard({ drafts, onFocus }: { drafts: ThemeDrafts; onFocu
           style={styles.input}
         />
       </View>
-      <FieldError message={error ?? undefined} />
+      <FieldError message={error} />
     </>
   );
 }

@@ -6,11 +6,10 @@ import { DateSheet } from '@/components/ui/DateTimeSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { PressTarget } from '@/components/ui/PressTarget';
 import { MIN_TARGET_SIZE } from '@/constants/tokens';
-import { addPeriods, formatPeriod, type DatedScope } from '@/domain/goalTheme';
+import { addPeriods, type DatedScope } from '@/domain/goalTheme';
 import type { LocalDate } from '@/domain/localDate';
-import { useToday } from '@/state/clock';
-import { useFormatters } from '@/state/display';
-import { useSetting } from '@/state/settings';
+
+import { usePeriodFormat } from './usePeriodFormat';
 
 interface PeriodPickerProps {
   scope: DatedScope;
@@ -23,11 +22,9 @@ interface PeriodPickerProps {
 const MIN_LABEL_WIDTH = 104;
 
 export function PeriodPicker({ scope, date, onChange }: PeriodPickerProps): ReactNode {
-  const today = useToday();
-  const firstWeekday = useSetting('firstWeekday');
-  const dateFormatter = useFormatters();
+  const formatPeriod = usePeriodFormat();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const periodLabel = formatPeriod(scope, date, { today, firstWeekday, dateFormatter });
+  const periodLabel = formatPeriod(scope, date);
 
   return (
     <View style={styles.picker}>

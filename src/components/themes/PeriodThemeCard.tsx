@@ -35,7 +35,7 @@ export function PeriodThemeCard({
   const period = { scope, periodKey: getPeriodKey(scope, date, useSetting('firstWeekday')) };
   const { text, error } = drafts.getDraft(period);
   return (
-    <Surface style={[isHighlighted && styles.highlightedCard, error !== null && styles.invalidCard]}>
+    <Surface style={[isHighlighted && styles.highlightedCard, error !== undefined && styles.invalidCard]}>
       <View style={styles.header}>
         <AppText role="heading" variant="overline" tone="mutedText" isScaleCapped>
           {SCOPE_LABELS[scope]}
@@ -53,7 +53,7 @@ export function PeriodThemeCard({
         returnKeyType="done"
         submitBehavior="blurAndSubmit"
         value={text}
-        error={error ?? undefined}
+        error={error}
         onChangeText={(newText) => drafts.changeText(period, newText)}
         onFocus={onFocus}
         containerStyle={styles.field}

@@ -8,8 +8,8 @@ type ThemePeriod = Omit<GoalTheme, 'text'>;
 
 interface ThemeDraft {
   text: string;
-  /** Why `text` is not stored, or null when it is. */
-  error: string | null;
+  /** Why `text` is not stored, or undefined when it is. */
+  error?: string;
 }
 
 export interface ThemeDrafts {
@@ -30,8 +30,8 @@ export function useThemeDrafts(): ThemeDrafts {
   const [drafts, setDrafts] = useState<Record<string, ThemeDraft>>({});
 
   function storeTheme(theme: GoalTheme): ThemeDraft['error'] {
-    if (theme.text === (storedTexts.get(theme.periodKey) ?? '')) return null;
-    return getLengthError(theme.text) ?? (saveTheme(theme) ? null : WRITE_ERROR);
+    if (theme.text === (storedTexts.get(theme.periodKey) ?? '')) return undefined;
+    return getLengthError(theme.text) ?? (saveTheme(theme) ? undefined : WRITE_ERROR);
   }
 
   function changeText(period: ThemePeriod, text: string): void {
@@ -40,8 +40,8 @@ export function useThemeDrafts(): ThemeDrafts {
   }
 
   return {
-    getDraft: ({ periodKey }) => drafts[periodKey] ?? { text: storedTexts.get(periodKey) ?? '', error: null },
+    getDraft: ({ periodKey }) => drafts[periodKey] ?? { text: storedTexts.get(periodKey) ?? '' },
     changeText,
-    hasUnsavedChanges: Object.values(drafts).some((draft) => draft.error !== null),
+    hasUnsavedChanges: Object.values(drafts).some((draft) => draft.error !== undefined),
   };
 }
