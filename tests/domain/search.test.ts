@@ -110,6 +110,15 @@ describe('highlights', () => {
   ])('the excerpt for "%s" in the details of "Review"', (query, details, expected) => {
     expect(findExcerpt('Review', details, parseSearchTerms(query))).toBe(expected);
   });
+
+  test.each([199, 399, 25_000])(
+    'the excerpt of a long note without spaces is short for a match at index %i',
+    (index) => {
+      const details = `${'あ'.repeat(index)}会議${'ん'.repeat(25_000)}`;
+
+      expect(findExcerpt('Review', details, ['会議'])).toMatch(/^…あ{20}会議ん{100,600}$/);
+    },
+  );
 });
 
 describe('events', () => {

@@ -43,7 +43,7 @@ export function ResultListRow({ item, terms, onShowGroup }: ResultListRowProps):
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  title: { paddingVertical: spacing.sm },
+  title: { paddingVertical: spacing.md },
   row: {
     backgroundColor: colors.surface,
     borderWidth: BORDER_WIDTH,

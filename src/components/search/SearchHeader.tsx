@@ -7,13 +7,12 @@ import { IconButton } from '@/components/ui/IconButton';
 import { TextField } from '@/components/ui/TextField';
 import { createThemedStyles } from '@/components/ui/theme';
 import { BORDER_WIDTH, MIN_TARGET_SIZE, radii, spacing } from '@/constants/tokens';
+import { MAX_QUERY_LENGTH } from '@/domain/search/textMatch';
 
 interface SearchHeaderProps {
   query: string;
   onChangeQuery: (query: string) => void;
 }
-
-const MAX_QUERY_LENGTH = 200;
 
 export function SearchHeader({ query, onChangeQuery }: SearchHeaderProps): ReactNode {
   const styles = useStyles();

@@ -1,4 +1,4 @@
-import { foldText } from './textMatch';
+import { foldText, MAX_QUERY_LENGTH } from './textMatch';
 
 export interface TextSegment {
   text: string;
@@ -7,6 +7,8 @@ export interface TextSegment {
 
 /** A code point with the accents that follow it. */
 const CHARACTER_PATTERN = /[^][\u0300-\u036f]*/gu;
+/** In code points. No term is longer, so a match lies within two adjacent chunks. */
+const CHUNK_LENGTH = MAX_QUERY_LENGTH;
 const EXCERPT_WORD_COUNT = 16;
 const EXCERPT_LEADING_WORD_COUNT = 2;
 const EXCERPT_LEADING_CHARACTER_COUNT = 20;
@@ -48,13 +50,25 @@ function trimLeadingText(text: string, terms: readonly string[]): string {
   return leadingText + text.slice(firstSegment.text.length);
 }
 
+/** Returns the part of `text` around its first match, since folding each word of a long note blocks input. */
+function sliceAroundMatch(text: string, terms: readonly string[]): string {
+  const characters = Array.from(text);
+  for (let startIndex = 0; startIndex < characters.length; startIndex += CHUNK_LENGTH) {
+    const foldedChunks = foldText(characters.slice(startIndex, startIndex + 2 * CHUNK_LENGTH).join(''));
+    if (terms.some((term) => foldedChunks.includes(term))) {
+      return characters.slice(startIndex, startIndex + 3 * CHUNK_LENGTH).join('');
+    }
+  }
+  return '';
+}
+
 /** Returns one line of `details` around a term that `title` lacks, or null when the title explains the match. */
 export function findExcerpt(title: string, details: string, terms: readonly string[]): string | null {
   const foldedTitle = foldText(title);
   const missingTerms = terms.filter((term) => !foldedTitle.includes(term));
   if (missingTerms.length === 0) return null;
 
-  const words = details.trim().split(/\s+/);
+  const words = sliceAroundMatch(details, missingTerms).trim().split(/\s+/);
   const matchIndex = words.findIndex((word) => missingTerms.some((term) => foldText(word).includes(term)));
   const firstIndex = Math.max(0, matchIndex - EXCERPT_LEADING_WORD_COUNT);
   const line = words.slice(firstIndex, firstIndex + EXCERPT_WORD_COUNT).join(' ');

@@ -1,3 +1,5 @@
+export const MAX_QUERY_LENGTH = 200;
+
 const NON_ASCII_PATTERN = /[^ -~\s]/;
 const ACCENT_PATTERN = /[\u0300-\u036f]/g;
 
