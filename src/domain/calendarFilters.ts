@@ -1,4 +1,5 @@
 import type { DeviceCalendar } from './calendarEvent';
+import { groupBy } from './groupBy';
 
 export interface CalendarAccount {
   name: string;
@@ -9,11 +10,11 @@ const UNNAMED_ACCOUNT = 'Other';
 
 /** Accounts and their calendars are ordered by name, since the platforms list them in no stable order. */
 export function groupCalendarsByAccount(calendars: readonly DeviceCalendar[]): CalendarAccount[] {
-  const calendarsByAccount = new Map<string, DeviceCalendar[]>();
-  for (const calendar of [...calendars].sort((left, right) => left.title.localeCompare(right.title))) {
-    const name = calendar.accountName.trim() || UNNAMED_ACCOUNT;
-    calendarsByAccount.set(name, [...(calendarsByAccount.get(name) ?? []), calendar]);
-  }
+  const sortedCalendars = [...calendars].sort((left, right) => left.title.localeCompare(right.title));
+  const calendarsByAccount = groupBy(
+    sortedCalendars,
+    ({ accountName }) => accountName.trim() || UNNAMED_ACCOUNT,
+  );
   return Array.from(calendarsByAccount, ([name, accountCalendars]) => ({
     name,
     calendars: accountCalendars,

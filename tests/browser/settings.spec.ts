@@ -83,3 +83,26 @@ test('the horizontal orientation runs time from left to right, also after a rest
   const { width, height } = await page.getByTestId('timeline-day-2027-01-13').boundingBox();
   expect(width).toBeGreaterThan(height);
 });
+
+test('segments keep their size when the selection changes', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await openPreview(page);
+  const segment = page.getByRole('radio', { name: 'Month', exact: true });
+  const boxBefore = await segment.boundingBox();
+
+  await segment.tap();
+
+  await expect(segment).toBeChecked();
+  const boxAfter = await segment.boundingBox();
+  expect([boxAfter.x, boxAfter.width]).toEqual([boxBefore.x, boxBefore.width]);
+});
+
+test('a row breaks no word at the largest text size on a 320-point screen', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await openPreview(page, { fontScale: 2 });
+
+  await tapControl(page, 'Settings', 'tab');
+
+  const titleBox = await page.getByText('Appearance', { exact: true }).boundingBox();
+  expect(titleBox.height).toBe(48);
+});

@@ -109,6 +109,23 @@ describe('calendar access', () => {
     expect(screen.getByRole('button', { name: /^Workshop/ })).toBeOnTheScreen();
   });
 
+  test('can be requested again from the calendar when the prompt closes without an answer', async () => {
+    await completeOnboarding({ calendar: { permissionResponse: 'undetermined' } });
+
+    expect(screen.getByRole('button', { name: 'Allow access' })).toBeOnTheScreen();
+  });
+
+  test('gets a toast when the request from the banner fails', async () => {
+    await completeOnboarding({
+      configure: ({ calendarStore }) =>
+        jest.spyOn(calendarStore, 'requestPermission').mockRejectedValue(new Error('no activity')),
+    });
+
+    await press('Allow access');
+
+    expect(screen.getByText('Couldn’t ask for calendar access. Try again.')).toBeOnTheScreen();
+  });
+
   test('can be requested again from the calendar when the request fails', async () => {
     await completeOnboarding({
       configure: ({ calendarStore }) =>

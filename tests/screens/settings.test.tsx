@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { DEMO_CALENDARS } from '../../dev/sampleData/demoCalendar';
 import { buildStoredEvent } from '../support/buildEvents';
@@ -53,6 +54,16 @@ describe('the hourly value', () => {
     expect(getWorkshopLabel()).toBe('Workshop, 1:00 – 3:00 PM, $80.00');
   });
 
+  test('has its error announced to a screen reader', async () => {
+    await openSettings();
+
+    await typeText('Hourly value', '1.2345');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Use at most 2 decimal places.',
+    );
+  });
+
   test('left empty removes the costs', async () => {
     await openSettings();
 
@@ -84,7 +95,7 @@ describe('the hourly value', () => {
   });
 });
 
-describe('the calendar follows', () => {
+describe('the calendar applies a change of', () => {
   test('the clock', async () => {
     await openSettings();
 
@@ -237,6 +248,15 @@ describe('Calendars', () => {
     await restartApp(standIns);
 
     expect(getWorkshopLabel()).toBe(expectedLabel);
+  });
+
+  test('opens at the roles from Time tracking', async () => {
+    await openSettings();
+    await press('Time tracking');
+
+    await press(/^Tracked calendars/);
+
+    expect(screen.getByRole('radio', { name: 'Roles' })).toBeChecked();
   });
 
   test('Hide all hides the calendars of one account', async () => {

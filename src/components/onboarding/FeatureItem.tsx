@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { createThemedStyles } from '@/components/ui/theme';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { BORDER_WIDTH, radii, spacing } from '@/constants/tokens';
 
 interface FeatureItemProps {
@@ -16,11 +17,14 @@ const ICON_BOX_SIZE = 48;
 
 export function FeatureItem({ icon, title, description }: FeatureItemProps): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View accessible style={styles.row}>
-      <View style={styles.iconBox}>
-        <Icon name={icon} size="lg" />
-      </View>
+      {!isLargeText && (
+        <View style={styles.iconBox}>
+          <Icon name={icon} size="lg" />
+        </View>
+      )}
       <View style={styles.text}>
         <AppText weight="semibold">{title}</AppText>
         <AppText variant="callout" weight="regular" tone="mutedText">

@@ -3,8 +3,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { FieldError } from '@/components/ui/FieldError';
+import { selectFigureVariant } from '@/components/ui/figureVariant';
 import { TextField } from '@/components/ui/TextField';
-import { MAX_GRID_FONT_SCALE, spacing, textVariants, type TextVariant } from '@/constants/tokens';
+import { MAX_GRID_FONT_SCALE, spacing } from '@/constants/tokens';
 import { getCurrencySymbol } from '@/domain/moneyFormat';
 import { useLocale } from '@/state/clock';
 import { useSetting } from '@/state/settings';
@@ -18,16 +19,6 @@ interface HourlyValueFieldProps {
   onBlur?: () => void;
 }
 
-const AMOUNT_VARIANTS: TextVariant[] = ['display', 'headline', 'title'];
-/** The width of a bold digit, as a fraction of the font size. */
-const CHARACTER_WIDTH_RATIO = 0.66;
-
-/** Returns the largest variant in which `characterCount` characters fit, so that an amount is never cut. */
-function selectAmountVariant(characterCount: number, width: number): TextVariant {
-  const maxFontSize = width / (characterCount * CHARACTER_WIDTH_RATIO);
-  return AMOUNT_VARIANTS.find((variant) => textVariants[variant].fontSize <= maxFontSize) ?? 'heading';
-}
-
 export function HourlyValueField({
   text,
   error,
@@ -36,16 +27,18 @@ export function HourlyValueField({
   onBlur,
 }: HourlyValueFieldProps): ReactNode {
   const symbol = getCurrencySymbol(useLocale().languageTag, useSetting('currency'));
+  // A code such as `CHF` is set apart from the digits, and a sign such as `$` is not.
+  const prefix = /[A-Z]$/.test(symbol) ? `${symbol}\u00A0` : symbol;
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_GRID_FONT_SCALE);
   const [amountWidth, setAmountWidth] = useState(Infinity);
-  const variant = selectAmountVariant(symbol.length + text.length, amountWidth / fontScale);
+  const variant = selectFigureVariant(prefix + text, amountWidth / fontScale);
 
   return (
     <View>
       <View style={styles.row}>
         <View style={styles.amount} onLayout={(event) => setAmountWidth(event.nativeEvent.layout.width)}>
           <AppText aria-hidden variant={variant} tone="mutedText" isScaleCapped>
-            {symbol}
+            {prefix}
           </AppText>
           <TextField
             label="Hourly value"

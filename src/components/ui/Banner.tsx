@@ -8,6 +8,7 @@ import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconBox } from './IconBox';
 import { Surface } from './Surface';
+import { useIsLargeText } from './useIsLargeText';
 
 interface BannerProps {
   icon: IconName;
@@ -22,9 +23,10 @@ interface BannerProps {
 const MIN_TEXT_WIDTH = 148;
 
 export function Banner({ icon, title, message, action, isInformational }: BannerProps): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <Surface style={styles.banner}>
-      <IconBox name={icon} tone={isInformational ? 'text' : 'streak'} />
+      {!isLargeText && <IconBox name={icon} tone={isInformational ? 'text' : 'streak'} />}
       <View style={styles.content}>
         <View style={styles.text}>
           <AppText variant="label" weight="semibold">

@@ -28,7 +28,7 @@ export function EmptyView({ icon, title, message, action }: EmptyViewProps): Rea
       <AppText role="heading" variant="heading" isCentered>
         {title}
       </AppText>
-      <AppText variant="callout" weight="regular" tone="mutedText" isCentered>
+      <AppText variant="callout" weight="regular" tone="mutedText" isCentered style={styles.message}>
         {message}
       </AppText>
       {action && <ActionButton {...action} style={styles.action} />}
@@ -52,5 +52,6 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  message: { alignSelf: 'stretch' },
   action: { marginTop: spacing.md, paddingHorizontal: spacing.xl },
 }));

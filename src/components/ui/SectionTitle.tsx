@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing, textVariants } from '@/constants/tokens';
+import { MIN_TARGET_SIZE, spacing, textVariants } from '@/constants/tokens';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -11,6 +11,14 @@ interface SectionTitleProps {
   title: string;
   action?: { label: string; icon?: IconName; onPress: () => void };
 }
+
+/** The card below takes the touches on its own area, so the target extends mostly upward. */
+const ACTION_HIT_SLOP = {
+  top: MIN_TARGET_SIZE - textVariants.label.lineHeight - spacing.sm,
+  bottom: spacing.sm,
+  left: spacing.md,
+  right: spacing.md,
+};
 
 export function SectionTitle({ title, action }: SectionTitleProps): ReactNode {
   return (
@@ -22,7 +30,7 @@ export function SectionTitle({ title, action }: SectionTitleProps): ReactNode {
         <PressTarget
           label={action.label}
           onPress={action.onPress}
-          visualSize={textVariants.label.lineHeight}
+          hitSlop={ACTION_HIT_SLOP}
           style={styles.action}
         >
           {action.icon && <Icon name={action.icon} size="xs" tone="accent" />}
@@ -40,7 +48,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingTop: spacing.md,
+    paddingTop: spacing.sm,
+    // Sits closer to the content that it names than the screen's gap would put it.
+    marginBottom: -spacing.xs,
     paddingHorizontal: spacing.xs,
   },
   title: { flex: 1 },

@@ -6,6 +6,7 @@ import { radii, spacing } from '@/constants/tokens';
 import { AppText } from './AppText';
 import { PressTarget } from './PressTarget';
 import { createThemedStyles } from './theme';
+import { useIsNarrow } from './useIsNarrow';
 
 interface SegmentedControlProps<Value> {
   /** Names the group for a screen reader. */
@@ -27,6 +28,7 @@ export function SegmentedControl<Value>({
   style,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
       {options.map((option) => {
@@ -40,11 +42,11 @@ export function SegmentedControl<Value>({
             haptic="selection"
             hitSlop={{ top: spacing.sm, bottom: spacing.sm }}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
+            style={[styles.segment, !isNarrow && styles.equalSegment, isSelected && styles.selectedSegment]}
           >
             <AppText
               variant="label"
-              weight={isSelected ? 'semibold' : 'medium'}
+              weight="semibold"
               tone={isSelected ? 'onAccent' : 'mutedText'}
               numberOfLines={1}
               isScaleCapped
@@ -74,5 +76,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  // In a narrow window the longest label needs more than an equal share, so segments start from their text.
+  equalSegment: { flexBasis: 0 },
   selectedSegment: { backgroundColor: colors.accent },
 }));

@@ -1,6 +1,7 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import type { ComponentRef, ReactNode, Ref } from 'react';
 import {
+  Platform,
   StyleSheet,
   TextInput,
   View,
@@ -32,6 +33,7 @@ export function TextField({
   error,
   containerStyle,
   isInSheet,
+  cursorColor,
   style,
   ...inputProps
 }: TextFieldProps): ReactNode {
@@ -44,7 +46,9 @@ export function TextField({
       <Input
         aria-label={label}
         placeholderTextColor={colors.mutedText}
-        cursorColor={colors.accent}
+        cursorColor={cursorColor ?? colors.accent}
+        // iOS takes the cursor's color from here. Android would draw an opaque highlight over the text.
+        selectionColor={Platform.OS === 'ios' ? (cursorColor ?? colors.accent) : undefined}
         keyboardAppearance={colors.scheme}
         {...inputProps}
         style={[
