@@ -1,6 +1,6 @@
 import { drizzle, type ExpoSQLiteDatabase } from 'drizzle-orm/expo-sqlite/driver';
 import { migrate } from 'drizzle-orm/expo-sqlite/migrator';
-import type { SQLiteDatabase } from 'expo-sqlite';
+import type { SQLiteDatabase, SQLiteStatement } from 'expo-sqlite';
 
 import migrations from './migrations/migrations';
 
@@ -8,7 +8,7 @@ export type Database = ExpoSQLiteDatabase;
 
 /** Migrates `client` to the current schema. A failure rejects and leaves the file in place. */
 export async function openAppDatabase(client: SQLiteDatabase): Promise<Database> {
-  const database = drizzle(client, { casing: 'snake_case' });
+  const database = drizzle(createCachingClient(client), { casing: 'snake_case' });
   // With foreign keys on, a migration that recreates a table would delete its child rows.
   client.execSync('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = OFF;');
   const changeCountBefore = getChangeCount(client);
@@ -19,6 +19,22 @@ export async function openAppDatabase(client: SQLiteDatabase): Promise<Database>
   }
   client.execSync('PRAGMA foreign_keys = ON;');
   return database;
+}
+
+/**
+ * Drizzle's driver calls only `prepareSync` and never finalizes a statement, while expo-sqlite keeps each one until
+ * the connection closes. One statement for each SQL text keeps that memory bounded.
+ */
+function createCachingClient(client: SQLiteDatabase): SQLiteDatabase {
+  const statementsBySql = new Map<string, SQLiteStatement>();
+
+  function prepareSync(sql: string): SQLiteStatement {
+    const statement = statementsBySql.get(sql) ?? client.prepareSync(sql);
+    statementsBySql.set(sql, statement);
+    return statement;
+  }
+
+  return { prepareSync } as SQLiteDatabase;
 }
 
 function getChangeCount(client: SQLiteDatabase): number | undefined {

@@ -39,6 +39,16 @@ test('opening a database again keeps its rows', async () => {
   expect(loadGoalThemes(await openAppDatabase(client))).toEqual([LIFE_THEME]);
 });
 
+test('a repeated write prepares no further native statement', async () => {
+  const database = await openAppDatabase(client);
+  saveGoalTheme(database, LIFE_THEME);
+  const prepareSync = jest.spyOn(client, 'prepareSync');
+
+  saveGoalTheme(database, { ...LIFE_THEME, text: 'Keep learning' });
+
+  expect(prepareSync).not.toHaveBeenCalled();
+});
+
 test('foreign keys are enforced once the database is open', async () => {
   await openAppDatabase(client);
 
