@@ -1,4 +1,4 @@
-import { planBlockContent } from '@/domain/timeline/blockContent';
+import { listPlannedDetails, listRecordDetails, planBlockContent } from '@/domain/timeline/blockContent';
 import { layoutDays } from '@/domain/timeline/dayLayout';
 
 import { buildTiming } from '../support/buildEvents';
@@ -8,8 +8,7 @@ const CAPTION = { fontSize: 11, lineHeight: 14 };
 function planBlock(overrides) {
   return planBlockContent({
     title: 'Deep work',
-    timeText: '9:30 – 11:30',
-    chipTexts: ['$80.00', '$80'],
+    detailOptions: listPlannedDetails('9:30 – 11:30', ['$80.00', '$80']),
     titleMetrics: CAPTION,
     detailMetrics: CAPTION,
     height: 100,
@@ -34,6 +33,12 @@ test.each([
   [5, { titleLineCount: 0 }],
 ])('a block %d points wide shows %j', (width, expectedContent) => {
   expect(planBlock({ width })).toMatchObject(expectedContent);
+});
+
+test('a narrow record shows its duration and its cost on two lines', () => {
+  const detailOptions = listRecordDetails('1 h 15', ['$50.00', '$50']);
+
+  expect(planBlock({ width: 55, detailOptions })).toMatchObject({ timeText: '1 h 15', chipText: '$50.00' });
 });
 
 test('a title with a word wider than the block stays on one line', () => {

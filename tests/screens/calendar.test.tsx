@@ -1,4 +1,4 @@
-import { act, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { buildStoredAllDayEvent, buildStoredEvent } from '../support/buildEvents';
 import { confirmPicker, press } from '../support/interactions';
@@ -104,6 +104,18 @@ describe('blocks', () => {
     await renderCalendar({ settings: { calendarRoles: { work: 'notCounted' } } });
 
     expect(getBlock('Lunch')).toHaveAccessibleName('Lunch, 12:00 – 1:00 PM');
+  });
+
+  test('a press on one of 100 overlapping blocks lists them all', async () => {
+    const events = Array.from({ length: 100 }, (_, index) => ({ ...LUNCH, title: `Meeting ${index}` }));
+    await renderCalendar({ events });
+
+    fireEvent.press(screen.getByLabelText(/^Meeting 42, /));
+    await advanceTime();
+
+    expect(within(screen.getByLabelText('Wednesday, Jan 13')).getAllByLabelText(/^Meeting /)).toHaveLength(
+      100,
+    );
   });
 
   test('day view totals the plan and the records apart', async () => {

@@ -3,15 +3,19 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { spacing, textVariants, type TextVariant } from '@/constants/tokens';
-import { planBlockContent, type TextMetrics } from '@/domain/timeline/blockContent';
+import {
+  INLINE_CHIP_GAP,
+  planBlockContent,
+  type BlockDetails,
+  type TextMetrics,
+} from '@/domain/timeline/blockContent';
 
-import type { BlockLabels } from './blockLabels';
 import { CostChip } from './CostChip';
 import { useTimelineContext } from './timelineContext';
 
 interface BlockTextProps {
   title: string;
-  labels: BlockLabels;
+  detailOptions: BlockDetails[];
   color: string;
   /** The room inside the block's borders, in points. */
   width: number;
@@ -27,7 +31,7 @@ function getTextMetrics(variant: TextVariant, fontScale: number): TextMetrics {
 }
 
 /** As much of a block's title, time and cost chip as fits. */
-export function BlockText({ title, labels, color, width, height }: BlockTextProps): ReactNode {
+export function BlockText({ title, detailOptions, color, width, height }: BlockTextProps): ReactNode {
   const { density, geometry } = useTimelineContext();
   const { fontScale } = geometry;
   const isRoomy = width >= MIN_ROOMY_WIDTH;
@@ -42,8 +46,7 @@ export function BlockText({ title, labels, color, width, height }: BlockTextProp
     width: width - paddingLeft - paddingRight,
     height: height - paddingTop,
     title,
-    timeText: labels.timeText,
-    chipTexts: labels.chipTexts,
+    detailOptions,
     titleMetrics,
     detailMetrics: getTextMetrics('caption', fontScale),
   });
@@ -72,4 +75,4 @@ export function BlockText({ title, labels, color, width, height }: BlockTextProp
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row' }, fill: { flex: 1 } });
+const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: INLINE_CHIP_GAP }, fill: { flex: 1 } });

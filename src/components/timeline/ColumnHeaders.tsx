@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { DAY_NUMBER_SIZES } from '@/components/calendar/DayNumber';
 import { PagerTrack } from '@/components/calendar/PagerTrack';
 import type { Pager } from '@/components/calendar/usePager';
 import { useTodoDates } from '@/components/calendarTodos/useTodoDates';
 import { createThemedStyles } from '@/components/ui/theme';
-import { BORDER_WIDTH, spacing, textVariants } from '@/constants/tokens';
+import { BORDER_WIDTH, spacing } from '@/constants/tokens';
 import type { CalendarPage } from '@/domain/calendarPage';
 import { listDates, type DateRange } from '@/domain/localDate';
 import { calculateTotals } from '@/domain/totals';
@@ -14,12 +13,12 @@ import { useCurrentPage } from '@/state/calendarView';
 import { useVisibleEvents } from '@/state/visibleEvents';
 
 import { AllDayStrip, getAllDayStripHeight } from './AllDayStrip';
-import { DayLabel } from './DayLabel';
+import { DayLabel, getDayLabelHeight } from './DayLabel';
 import { useTimelineContext } from './timelineContext';
 import { WeekNumber } from './WeekNumber';
 
 function getLabelHeight(fontScale: number): number {
-  return spacing.md + DAY_NUMBER_SIZES.regular + 2 * textVariants.caption.lineHeight * fontScale;
+  return spacing.md + getDayLabelHeight(fontScale);
 }
 
 function ColumnHeaderPage({ firstDate, lastDate }: DateRange): ReactNode {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { DayNumber } from '@/components/calendar/DayNumber';
+import { DAY_NUMBER_SIZES, DayNumber } from '@/components/calendar/DayNumber';
 import { AppText } from '@/components/ui/AppText';
 import { PressTarget } from '@/components/ui/PressTarget';
 import { textVariants } from '@/constants/tokens';
@@ -22,12 +22,18 @@ interface DayLabelProps {
   width: number;
 }
 
+/** Returns the height of a label with all three of its lines. */
+export function getDayLabelHeight(fontScale: number): number {
+  return DAY_NUMBER_SIZES.regular + 2 * textVariants.caption.lineHeight * fontScale;
+}
+
 /** A day's name, number and planned total. A press opens the day. */
 export function DayLabel({ date, planned, width }: DayLabelProps): ReactNode {
   const { formatters, rate, geometry } = useTimelineContext();
   const { goToDate } = useCalendarViewActions();
   const isToday = useToday() === date;
   const isHighlighted = useSetting('highlightToday') && isToday;
+  const isShortRow = !geometry.isVertical && geometry.daySize < getDayLabelHeight(geometry.fontScale);
 
   const costText = rate && formatters.formatShortMoney(planned.cost);
   const durationText = formatShortDuration(planned.minutes);
@@ -46,17 +52,19 @@ export function DayLabel({ date, planned, width }: DayLabelProps): ReactNode {
       <AppText variant="caption" tone="mutedText" isScaleCapped>
         {getShortWeekdayName(getWeekday(date))}
       </AppText>
-      <DayNumber date={date} isHighlighted={isHighlighted} />
-      <AppText
-        variant={fitsIn('caption') ? 'caption' : 'grid'}
-        weight="semibold"
-        tone={costText && isTotalShown ? 'cost' : 'mutedText'}
-        numberOfLines={1}
-        isScaleCapped
-        style={{ height: textVariants.caption.lineHeight * geometry.fontScale }}
-      >
-        {planned.minutes > 0 && (isTotalShown ? totalText : durationText)}
-      </AppText>
+      <DayNumber date={date} isHighlighted={isHighlighted} isSmall={isShortRow} />
+      {!isShortRow && (
+        <AppText
+          variant={fitsIn('caption') ? 'caption' : 'grid'}
+          weight="semibold"
+          tone={costText && isTotalShown ? 'cost' : 'mutedText'}
+          numberOfLines={1}
+          isScaleCapped
+          style={{ height: textVariants.caption.lineHeight * geometry.fontScale }}
+        >
+          {planned.minutes > 0 && (isTotalShown ? totalText : durationText)}
+        </AppText>
+      )}
     </PressTarget>
   );
 }

@@ -15,12 +15,16 @@ import { getRectStyle, toScreenSize } from './geometry';
 import { HatchPattern } from './HatchPattern';
 import { useTimelineContext } from './timelineContext';
 
+interface EventBlockProps extends PositionedBlock {
+  onCrowdedPress: (block: PositionedBlock) => void;
+}
+
 const STRIPE_WIDTH = 3;
 const GAP = 1;
 /** A smaller block has small corners and no text. */
 const MIN_TEXT_SIZE = 18;
 
-export const EventBlock = memo(function EventBlock(block: PositionedBlock): ReactNode {
+export const EventBlock = memo(function EventBlock({ onCrowdedPress, ...block }: EventBlockProps): ReactNode {
   const { event, startMinute, endMinute, crossSize } = block;
   const { geometry, hourSize, formatters, rate, openEvent, rescheduleEvent } = useTimelineContext();
   const colors = useColors();
@@ -40,7 +44,7 @@ export const EventBlock = memo(function EventBlock(block: PositionedBlock): Reac
       label={labels.accessibilityLabel}
       accessibilityActions={event.isWritable ? BLOCK_ACTIONS : undefined}
       onAccessibilityAction={handleAccessibilityAction}
-      onPress={() => openEvent(event)}
+      onPress={() => (block.isCrowded ? onCrowdedPress(block) : openEvent(event))}
       style={[styles.slot, getRectStyle(block, geometry.isVertical)]}
     >
       <View
@@ -55,7 +59,7 @@ export const EventBlock = memo(function EventBlock(block: PositionedBlock): Reac
         {width >= MIN_TEXT_SIZE && (
           <BlockText
             title={event.displayTitle}
-            labels={labels}
+            detailOptions={labels.detailOptions}
             color={onTint}
             width={width - 2 * GAP - STRIPE_WIDTH}
             height={height - GAP - (isRecord ? 2 * BORDER_WIDTH : 0)}

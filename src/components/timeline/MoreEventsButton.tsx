@@ -1,16 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { EventRow } from '@/components/events/EventRow';
 import { AppText } from '@/components/ui/AppText';
-import { ModalSheet } from '@/components/ui/ModalSheet';
 import { PressTarget } from '@/components/ui/PressTarget';
-import { ListGroup } from '@/components/ui/Surface';
 import { createThemedStyles } from '@/components/ui/theme';
 import { radii } from '@/constants/tokens';
 import type { LocalDate } from '@/domain/localDate';
-import { compareEvents, type VisibleEvent } from '@/domain/visibleEvent';
+import type { VisibleEvent } from '@/domain/visibleEvent';
 
+import { EventListSheet } from './EventListSheet';
 import { ALL_DAY_ROW_HEIGHT } from './geometry';
 import { useTimelineContext } from './timelineContext';
 
@@ -24,14 +22,9 @@ interface MoreEventsButtonProps {
 
 export function MoreEventsButton({ date, events, hiddenCount, style }: MoreEventsButtonProps): ReactNode {
   const styles = useStyles();
-  const { formatters, openEvent } = useTimelineContext();
+  const { formatters } = useTimelineContext();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const dateText = formatters.formatLongWeekdayDate(date);
-
-  function handleEventPress(event: VisibleEvent): void {
-    setIsSheetOpen(false);
-    openEvent(event);
-  }
 
   return (
     <>
@@ -45,15 +38,7 @@ export function MoreEventsButton({ date, events, hiddenCount, style }: MoreEvent
           +{hiddenCount}
         </AppText>
       </PressTarget>
-      {isSheetOpen && (
-        <ModalSheet title={dateText} onClose={() => setIsSheetOpen(false)}>
-          <ListGroup>
-            {[...events].sort(compareEvents).map((event) => (
-              <EventRow key={event.key} event={event} date={date} onPress={handleEventPress} />
-            ))}
-          </ListGroup>
-        </ModalSheet>
-      )}
+      {isSheetOpen && <EventListSheet date={date} events={events} onClose={() => setIsSheetOpen(false)} />}
     </>
   );
 }

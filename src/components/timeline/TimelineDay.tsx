@@ -1,16 +1,17 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
 import { createThemedStyles } from '@/components/ui/theme';
 import { BORDER_WIDTH } from '@/constants/tokens';
 import { MINUTES_PER_DAY } from '@/domain/time';
-import type { DayLayout } from '@/domain/timeline/dayLayout';
+import { listOverlappingEvents, type DayLayout, type PositionedBlock } from '@/domain/timeline/dayLayout';
 import { useToday } from '@/state/clock';
 import { useSetting } from '@/state/settings';
 
 import { CurrentTimeLine } from './CurrentTimeLine';
 import { EventBlock } from './EventBlock';
+import { EventListSheet } from './EventListSheet';
 import { getRectStyle } from './geometry';
 import { useTimelineContext } from './timelineContext';
 
@@ -36,6 +37,7 @@ export const TimelineDay = memo(function TimelineDay({
   const { geometry } = useTimelineContext();
   const isToday = useToday() === date;
   const isTinted = useSetting('highlightToday') && isToday && geometry.dayCount > 1;
+  const [crowdedBlock, setCrowdedBlock] = useState<PositionedBlock | null>(null);
 
   function getLineStyle(crossStart: number): ViewStyle {
     const rect = { startMinute: 0, endMinute: MINUTES_PER_DAY, crossStart, crossSize: BORDER_WIDTH };
@@ -50,9 +52,16 @@ export const TimelineDay = memo(function TimelineDay({
         <View style={[styles.line, getLineStyle(trackedLaneStart)]} />
       )}
       {blocks.map((block) => (
-        <EventBlock key={block.event.key} {...block} />
+        <EventBlock key={block.event.key} {...block} onCrowdedPress={setCrowdedBlock} />
       ))}
       {isToday && <CurrentTimeLine geometry={geometry} />}
+      {crowdedBlock && (
+        <EventListSheet
+          date={date}
+          events={listOverlappingEvents(blocks, crowdedBlock)}
+          onClose={() => setCrowdedBlock(null)}
+        />
+      )}
     </View>
   );
 }, isSameLayout);

@@ -2,14 +2,13 @@ import type { HourlyRate } from '@/domain/cost';
 import type { Formatters } from '@/domain/formatters';
 import { getElapsedMinutes, getMinuteOfDay } from '@/domain/time';
 import { formatShortDuration } from '@/domain/timeFormat';
+import { listPlannedDetails, listRecordDetails, type BlockDetails } from '@/domain/timeline/blockContent';
 import { getEventCost } from '@/domain/totals';
 import type { VisibleTimedEvent } from '@/domain/visibleEvent';
 
-export interface BlockLabels {
+interface BlockLabels {
   accessibilityLabel: string;
-  timeText: string | null;
-  /** From the most complete to the shortest. */
-  chipTexts: string[];
+  detailOptions: BlockDetails[];
 }
 
 /** A planned block shows its times and cost; a record shows its duration and cost. */
@@ -29,19 +28,15 @@ export function getBlockLabels(
   ];
 
   if (event.role !== 'tracked') {
+    const timeText = `${formatters.formatShortTime(startMinute)} – ${formatters.formatShortTime(endMinute)}`;
     return {
       accessibilityLabel: labelParts.join(', '),
-      timeText: `${formatters.formatShortTime(startMinute)} – ${formatters.formatShortTime(endMinute)}`,
-      chipTexts: costTexts,
+      detailOptions: listPlannedDetails(timeText, costTexts),
     };
   }
   const durationText = formatShortDuration(getElapsedMinutes(event.startMs, event.endMs));
   return {
     accessibilityLabel: [...labelParts, `tracked ${durationText}`].join(', '),
-    timeText: null,
-    chipTexts:
-      cost === null
-        ? [durationText]
-        : [...costTexts.map((costText) => `${durationText} · ${costText}`), ...costTexts],
+    detailOptions: listRecordDetails(durationText, costTexts),
   };
 }

@@ -3,29 +3,35 @@ export interface TextMetrics {
   lineHeight: number;
 }
 
+/** What a block shows besides its title. */
+export interface BlockDetails {
+  timeText: string | null;
+  chipText: string | null;
+}
+
 export interface BlockContentInput {
   /** The room inside the block's padding, in points. */
   width: number;
   height: number;
   title: string;
-  timeText: string | null;
-  /** From the most complete to the shortest; empty for a block without a chip. */
-  chipTexts: string[];
+  /** From the most complete to the shortest. */
+  detailOptions: BlockDetails[];
   titleMetrics: TextMetrics;
   detailMetrics: TextMetrics;
 }
 
-export interface BlockContent {
+export interface BlockContent extends BlockDetails {
   /** 0 when not even the title fits. */
   titleLineCount: number;
-  timeText: string | null;
-  chipText: string | null;
   /** True puts the chip beside the title, and false below it. */
   isChipInline: boolean;
 }
 
 export const CHIP_PADDING = { horizontal: 4, vertical: 1 };
 
+export const INLINE_CHIP_GAP = 4;
+
+const NO_DETAILS: BlockDetails = { timeText: null, chipText: null };
 const MIN_TITLE_WIDTH = 10;
 const MIN_INLINE_TITLE_WIDTH = 64;
 const MAX_TITLE_LINE_COUNT = 4;
@@ -46,19 +52,16 @@ export function estimateTextWidth(text: string, fontSize: number): number {
   return emCount * fontSize;
 }
 
-function fitContent(
-  input: BlockContentInput,
-  timeText: string | null,
-  chipText: string | null,
-): BlockContent | null {
+function fitContent(input: BlockContentInput, { timeText, chipText }: BlockDetails): BlockContent | null {
   const { width, height, title, titleMetrics, detailMetrics } = input;
   const chipWidth = chipText
     ? estimateTextWidth(chipText, detailMetrics.fontSize) + 2 * CHIP_PADDING.horizontal
     : 0;
   const chipHeight = chipText ? detailMetrics.lineHeight + 2 * CHIP_PADDING.vertical : 0;
   const timeWidth = timeText ? estimateTextWidth(timeText, detailMetrics.fontSize) : 0;
-  const isChipInline = width - chipWidth >= Math.max(MIN_INLINE_TITLE_WIDTH, timeWidth);
-  const titleWidth = isChipInline ? width - chipWidth : width;
+  const inlineTitleWidth = chipText ? width - chipWidth - INLINE_CHIP_GAP : width;
+  const isChipInline = inlineTitleWidth >= Math.max(MIN_INLINE_TITLE_WIDTH, timeWidth);
+  const titleWidth = isChipInline ? inlineTitleWidth : width;
   const titleHeight = height - (timeText ? detailMetrics.lineHeight : 0) - (isChipInline ? 0 : chipHeight);
   if (chipWidth > width || chipHeight > height || timeWidth > width) return null;
 
@@ -74,9 +77,29 @@ function fitContent(
   return { titleLineCount, timeText, chipText, isChipInline };
 }
 
-/** Returns the most that fits. A block sheds the time, then the longer chip texts, then the chip. */
+/** Returns the first of `detailOptions` that fits beside the title, or else the title alone. */
 export function planBlockContent(input: BlockContentInput): BlockContent {
-  let content = input.timeText ? fitContent(input, input.timeText, input.chipTexts[0] ?? null) : null;
-  for (const chipText of [...input.chipTexts, null]) content ??= fitContent(input, null, chipText);
-  return content ?? { titleLineCount: 0, timeText: null, chipText: null, isChipInline: false };
+  for (const details of [...input.detailOptions, NO_DETAILS]) {
+    const content = fitContent(input, details);
+    if (content) return content;
+  }
+  return { ...NO_DETAILS, titleLineCount: 0, isChipInline: false };
+}
+
+/** A planned block sheds the time, then the longer of `costTexts`, then the chip. */
+export function listPlannedDetails(timeText: string, costTexts: string[]): BlockDetails[] {
+  return [
+    { timeText, chipText: costTexts[0] ?? null },
+    ...costTexts.map((chipText) => ({ timeText: null, chipText })),
+  ];
+}
+
+/** A record keeps its duration and its cost for as long as they fit, on one line or on two. */
+export function listRecordDetails(durationText: string, costTexts: string[]): BlockDetails[] {
+  if (costTexts.length === 0) return [{ timeText: null, chipText: durationText }];
+  return [
+    ...costTexts.map((costText) => ({ timeText: null, chipText: `${durationText} · ${costText}` })),
+    ...costTexts.map((chipText) => ({ timeText: durationText, chipText })),
+    ...costTexts.map((chipText) => ({ timeText: null, chipText })),
+  ];
 }

@@ -1,6 +1,7 @@
 import type { LocalDate } from '../localDate';
 import { layoutTimedEvents, type TimelineBlock } from '../timelineLayout';
 import type { VisibleEvent, VisibleTimedEvent } from '../visibleEvent';
+import type { MinuteRange } from './spanTiming';
 
 /** A block with its position across the day: from the left edge of a column, or the top edge of a row. */
 export interface PositionedBlock {
@@ -9,6 +10,8 @@ export interface PositionedBlock {
   endMinute: number;
   crossStart: number;
   crossSize: number;
+  /** True when the block shares its time with others and is too thin to tell apart from them by touch. */
+  isCrowded: boolean;
 }
 
 export interface DayLayout {
@@ -27,6 +30,7 @@ export interface CrossRange {
 const TRACKED_LANE_FRACTION = 0.34;
 const MIN_TEXT_LANE_SIZE = 44;
 const SLIM_LANE_SIZE = 11;
+const MIN_DISTINCT_LANE_SIZE = 16;
 
 function getTrackedLaneSize(daySize: number): number {
   const size = daySize * TRACKED_LANE_FRACTION;
@@ -40,6 +44,7 @@ function positionBlocks(blocks: TimelineBlock<VisibleTimedEvent>[], range: Cross
     endMinute,
     crossStart: range.start + (range.size * laneIndex) / laneCount,
     crossSize: range.size / laneCount,
+    isCrowded: laneCount > 1 && range.size / laneCount < MIN_DISTINCT_LANE_SIZE,
   }));
 }
 
@@ -73,4 +78,14 @@ export function layoutDays(
       ],
     };
   });
+}
+
+/** Returns the events whose blocks share a minute with `target`, its own included. */
+export function listOverlappingEvents(
+  blocks: readonly PositionedBlock[],
+  target: MinuteRange,
+): VisibleTimedEvent[] {
+  return blocks
+    .filter((block) => block.startMinute < target.endMinute && block.endMinute > target.startMinute)
+    .map((block) => block.event);
 }
