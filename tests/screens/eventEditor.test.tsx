@@ -216,6 +216,15 @@ describe('a stored event', () => {
     expect(calendarStore.state.events.map(({ notes }) => notes)).toEqual([HTML_NOTES, HTML_NOTES]);
   });
 
+  test('a saved duplicate is confirmed on the detail of the original', async () => {
+    await renderEventDetail(buildSingleEvent());
+    await press('Duplicate');
+
+    await press('Save');
+
+    expect(screen.getByText('Saved to “Work”')).toBeOnTheScreen();
+  });
+
   test('its detail follows it to a new time', async () => {
     await renderEventEditor(buildSingleEvent());
     await pickTime('Start', '15:00');

@@ -6,7 +6,6 @@ import type { IconName } from '@/components/ui/Icon';
 import { IconBox } from '@/components/ui/IconBox';
 import { LinkedText } from '@/components/ui/LinkedText';
 import { ListGroup } from '@/components/ui/Surface';
-import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { spacing } from '@/constants/tokens';
 import type { CalendarEvent } from '@/domain/calendarEvent';
 import { describeAlarms } from '@/domain/events/reminders';
@@ -28,10 +27,9 @@ interface Fact {
 
 function FactRow({ icon, text, hasLinks }: Fact): ReactNode {
   const { rowMinHeight, rowPadding } = useDensityTokens();
-  const isLargeText = useIsLargeText();
   return (
     <View style={[styles.row, { minHeight: rowMinHeight, paddingVertical: rowPadding }]}>
-      {!isLargeText && <IconBox name={icon} />}
+      <IconBox name={icon} />
       <View style={styles.text}>{hasLinks ? <LinkedText text={text} /> : <AppText>{text}</AppText>}</View>
     </View>
   );

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { DateSheet, TimeSheet } from '@/components/ui/DateTimeSheet';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { spacing } from '@/constants/tokens';
 import { getYearRange, isDateInRange, type LocalDate } from '@/domain/localDate';
@@ -25,14 +26,20 @@ export function DateTimeRow({ title, name, date, onDateChange, time }: DateTimeR
   const [openPicker, setOpenPicker] = useState<'date' | 'time' | null>(null);
   // In a narrow window a date of this year drops its year, so that both chips stay on one line.
   const isNarrow = useIsNarrow();
+  const isLargeText = useIsLargeText();
   const isThisYear = isDateInRange(date, getYearRange(useToday()));
   const closePicker = (): void => setOpenPicker(null);
   return (
-    <View style={[styles.row, { minHeight: rowMinHeight, paddingVertical: rowPadding }]}>
+    <View
+      style={[
+        isLargeText ? styles.column : styles.row,
+        { minHeight: rowMinHeight, paddingVertical: rowPadding },
+      ]}
+    >
       <AppText variant={rowText} weight="regular">
         {title}
       </AppText>
-      <View style={styles.chips}>
+      <View style={[styles.chips, !isLargeText && styles.trailingChips]}>
         <ChoiceChip
           text={isNarrow && isThisYear ? formatShortDate(date) : formatDate(date)}
           label={`${name} date, ${formatDate(date)}`}
@@ -63,11 +70,7 @@ export function DateTimeRow({ title, name, date, onDateChange, time }: DateTimeR
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.lg },
-  chips: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    gap: spacing.xs + spacing.xxs,
-  },
+  column: { gap: spacing.xs, paddingHorizontal: spacing.lg },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs + spacing.xxs },
+  trailingChips: { flex: 1, justifyContent: 'flex-end' },
 });

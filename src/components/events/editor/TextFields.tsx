@@ -6,7 +6,6 @@ import { IconBox } from '@/components/ui/IconBox';
 import { SettingsNote } from '@/components/ui/SettingsNote';
 import { Surface } from '@/components/ui/Surface';
 import { TextField } from '@/components/ui/TextField';
-import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { spacing } from '@/constants/tokens';
 
 import type { EventFormControl } from './useEventForm';
@@ -41,12 +40,11 @@ export function TitleField({ control, autoFocus }: FieldProps & { autoFocus: boo
 
 export function LocationField({ control }: FieldProps): ReactNode {
   const { field } = useController({ control, name: 'location' });
-  const isLargeText = useIsLargeText();
   // Calendar apps store an address on several lines, which a single-line field would join.
   const [isMultiline] = useState(field.value.includes('\n'));
   return (
     <View style={styles.locationRow}>
-      {!isLargeText && <IconBox name="location-outline" />}
+      <IconBox name="location-outline" />
       <TextField
         label="Location"
         placeholder="Add a location"

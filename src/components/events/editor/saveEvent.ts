@@ -45,9 +45,11 @@ function noteTargetCalendar(context: AppContextValue, calendar: DeviceCalendar):
   }
 }
 
+/** With `isCalendarCovered`, the user returns to a screen that does not show the new event, so a toast confirms it. */
 export async function saveNewEvent(
   context: AppContextValue,
   { source, values, calendar }: Submission,
+  { isCalendarCovered }: { isCalendarCovered: boolean },
 ): Promise<CalendarEvent> {
   const { color, ...fields } = toEventFields(values);
   const input = {
@@ -58,6 +60,10 @@ export async function saveNewEvent(
   };
   const event = await createEvent(context, input, color);
   revealEvent(context, input.timing);
+  if (isCalendarCovered)
+    getToastStore(context)
+      .getState()
+      .showToast(`Saved to ${quoteTitle(calendar.title)}`);
   noteTargetCalendar(context, calendar);
   return event;
 }

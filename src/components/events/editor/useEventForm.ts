@@ -29,20 +29,25 @@ interface EventForm {
   discardSheet: ReactNode;
 }
 
-/** A write can change the id and the start, so the Event Detail screen below needs the new reference. */
-function updateDetailRoute(navigation: NavigationProp<RootStackParams>, event: CalendarEvent): void {
+type Navigation = NavigationProp<RootStackParams>;
+
+/** Returns the key of the Event Detail screen that opened the editor, if one did. */
+function findDetailRouteKey(navigation: Navigation): string | undefined {
   const route = navigation.getState().routes.at(-2);
-  if (route?.name !== 'EventDetail') return;
-  navigation.dispatch({
-    ...CommonActions.setParams({ reference: getOccurrenceReference(event) }),
-    source: route.key,
-  });
+  return route?.name === 'EventDetail' ? route.key : undefined;
+}
+
+/** A write can change the id and the start, so the Event Detail screen below needs the new reference. */
+function updateDetailRoute(navigation: Navigation, event: CalendarEvent): void {
+  const source = findDetailRouteKey(navigation);
+  if (!source) return;
+  navigation.dispatch({ ...CommonActions.setParams({ reference: getOccurrenceReference(event) }), source });
 }
 
 /** With `isMissing`, the stored event no longer exists, and Save creates a new one from the input. */
 export function useEventForm(source: EditorSource, isMissing: boolean): EventForm {
   const context = useAppContext();
-  const navigation = useNavigation<NavigationProp<RootStackParams>>();
+  const navigation = useNavigation<Navigation>();
   const { showToast, hideToast } = getToastStore(context).getState();
   const runAction = useCalendarAction();
   const { askScope, scopeSheet } = useScopeSheet();
@@ -81,7 +86,9 @@ export function useEventForm(source: EditorSource, isMissing: boolean): EventFor
     const submission = { source, values, calendar };
     const savedEvent = details
       ? await saveEventEdit(context, submission, { details, askScope })
-      : await saveNewEvent(context, submission);
+      : await saveNewEvent(context, submission, {
+          isCalendarCovered: Boolean(findDetailRouteKey(navigation)),
+        });
     if (!savedEvent) return;
     if (source.details) updateDetailRoute(navigation, savedEvent);
     isSavedRef.current = true;
