@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { spacing } from '@/constants/tokens';
 
-const MIN_TITLE_WIDTH = 72;
+const MIN_TITLE_WIDTH = 96;
 
 /** A title with figures at its end. Figures that do not fit move below it, so that an amount is never cut. */
 export function FigureLine({ title, children }: { title: string; children: ReactNode }): ReactNode {

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { IconBox } from '@/components/ui/IconBox';
-import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { spacing } from '@/constants/tokens';
 import { useDensityTokens } from '@/state/display';
 import { useSetting } from '@/state/settings';
@@ -21,10 +20,9 @@ const MIN_CONTROL_WIDTH = 172;
 export function OrientationItem(): ReactNode {
   const { rowMinHeight, rowPadding, rowText } = useDensityTokens();
   const isVertical = useSetting('orientation') === 'vertical';
-  const isLargeText = useIsLargeText();
   return (
     <View style={[styles.row, { minHeight: rowMinHeight, paddingVertical: rowPadding }]}>
-      {!isLargeText && <IconBox name={isVertical ? 'swap-vertical-outline' : 'swap-horizontal-outline'} />}
+      <IconBox name={isVertical ? 'swap-vertical-outline' : 'swap-horizontal-outline'} />
       <AppText variant={rowText} weight="regular" style={styles.title}>
         Timeline
       </AppText>

@@ -8,7 +8,6 @@ import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconBox } from './IconBox';
 import { Surface } from './Surface';
-import { useIsLargeText } from './useIsLargeText';
 
 interface BannerProps {
   icon: IconName;
@@ -23,10 +22,9 @@ interface BannerProps {
 const MIN_TEXT_WIDTH = 148;
 
 export function Banner({ icon, title, message, action, isInformational }: BannerProps): ReactNode {
-  const isLargeText = useIsLargeText();
   return (
     <Surface style={styles.banner}>
-      {!isLargeText && <IconBox name={icon} tone={isInformational ? 'text' : 'streak'} />}
+      <IconBox name={icon} tone={isInformational ? 'text' : 'streak'} />
       <View style={styles.content}>
         <View style={styles.text}>
           <AppText variant="label" weight="semibold">

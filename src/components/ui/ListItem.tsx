@@ -8,7 +8,6 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconBox } from './IconBox';
 import { PressTarget } from './PressTarget';
-import { useIsLargeText } from './useIsLargeText';
 import { useIsNarrow } from './useIsNarrow';
 
 export interface ListItemProps {
@@ -42,7 +41,6 @@ export function ListItem(props: ListItemProps): ReactNode {
     props;
   const { rowMinHeight, rowPadding, rowText } = useDensityTokens();
   const isNarrow = useIsNarrow();
-  const isLargeText = useIsLargeText();
   const enabledTone = isDanger ? 'danger' : 'text';
   const tone = isDisabled ? 'mutedText' : enabledTone;
   const rowStyle = [styles.row, { minHeight: rowMinHeight, paddingVertical: rowPadding }];
@@ -52,7 +50,7 @@ export function ListItem(props: ListItemProps): ReactNode {
 
   const content = (
     <>
-      {leading ?? (icon && !isLargeText && <IconBox name={icon} tone={tone} />)}
+      {leading ?? (icon && <IconBox name={icon} tone={tone} />)}
       <View style={inlineValue ? styles.titlesBesideValue : styles.titles}>
         <AppText variant={rowText} weight="regular" tone={tone}>
           {title}
