@@ -43,7 +43,7 @@ export interface SelectionHandlers {
   startDrag: () => void;
   changeSpan: (span: Span) => void;
   release: (isCanceled: boolean) => void;
-  /** `draftSpan` is the draft that the tap would place, or null for a tap on a block. */
+  /** `draftSpan` is the draft that the tap would place, or null for a tap on a block or beside a selection. */
   tap: (point: TimelinePoint, draftSpan: Span | null) => void;
 }
 

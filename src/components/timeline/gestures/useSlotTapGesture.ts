@@ -1,4 +1,6 @@
+import { useEffect } from 'react';
 import { useTapGesture, type TapGesture } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { MINUTES_PER_DAY } from '@/domain/time';
@@ -15,7 +17,13 @@ const MAX_TAP_DISTANCE = 10;
 export function useSlotTapGesture({ session, hitAreas, selection }: ViewportGestureOptions): TapGesture {
   const { isVertical, axisSize } = useTimelineContext().geometry;
   const { span, toTimelinePoint } = session;
-  const { tap } = selection;
+  const { store, tap } = selection;
+  const hasSelection = useSharedValue(false);
+
+  useEffect(
+    () => store.subscribe((state) => hasSelection.set(state.selection !== null)),
+    [store, hasSelection],
+  );
 
   return useTapGesture({
     testID: 'timeline-tap',
@@ -29,8 +37,8 @@ export function useSlotTapGesture({ session, hitAreas, selection }: ViewportGest
       const pageCross = point.cross - axisSize;
       const isOnGrid = pageCross >= 0 && timelinePoint.minute < MINUTES_PER_DAY;
       const isEmptySlot = isOnGrid && !findHitArea(hitAreas.get(), timelinePoint.minute, pageCross);
-      const draftSpan = isEmptySlot ? createTapSpan(timelinePoint) : null;
-      // After a tap, the only preview that can remain is the draft that it places.
+      // A preview that is about to close must not jump to the tapped slot while React catches up.
+      const draftSpan = isEmptySlot && !hasSelection.get() ? createTapSpan(timelinePoint) : null;
       if (draftSpan) span.set(draftSpan);
       scheduleOnRN(tap, timelinePoint, draftSpan);
     },
