@@ -65,6 +65,9 @@ export function toVisibleEvent(
   };
 }
 
+/** On Hermes, `localeCompare` creates a platform collator for each call. */
+const TITLE_COLLATOR = new Intl.Collator();
+
 /** Orders all-day events first, then by start, longer events first, then by title. */
 export function compareEvents(left: VisibleEvent, right: VisibleEvent): number {
   if (left.isAllDay !== right.isAllDay) {
@@ -72,5 +75,5 @@ export function compareEvents(left: VisibleEvent, right: VisibleEvent): number {
   }
   const timeOrder =
     left.isAllDay || right.isAllDay ? 0 : left.startMs - right.startMs || right.endMs - left.endMs;
-  return timeOrder || left.displayTitle.localeCompare(right.displayTitle);
+  return timeOrder || TITLE_COLLATOR.compare(left.displayTitle, right.displayTitle);
 }
