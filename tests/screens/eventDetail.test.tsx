@@ -179,6 +179,25 @@ describe('a series', () => {
     );
   });
 
+  test('ending the repeat says that the later events are deleted', async () => {
+    await renderEventEditor(buildSeries());
+    await pickOption('Repeat', 'Never');
+
+    await press('Save');
+
+    expect(screen.getByText(/The later ones are deleted/)).toBeOnTheScreen();
+  });
+
+  test('an occurrence that was deleted elsewhere is saved without duplicating its series', async () => {
+    const standIns = await renderEventEditor(buildSeries());
+    standIns.calendarStore.state.events[0].excludedDates = ['2027-01-13'];
+    await returnToForeground(standIns);
+
+    await press('Save');
+
+    expect(await listStarts(standIns)).toEqual(['6 13:00', '13 13:00', '20 13:00', '27 13:00']);
+  });
+
   test('a custom repeat leads to the system calendar', async () => {
     const { calendarStore } = await renderEventEditor(buildSeries({ weekdays: [1, 3] }));
     const openInSystemCalendar = jest.spyOn(calendarStore, 'openInSystemCalendar');

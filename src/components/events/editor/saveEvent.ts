@@ -68,6 +68,13 @@ export async function saveNewEvent(
   return event;
 }
 
+function getScopeMessage({ repeatRule }: EventChanges): string {
+  if (repeatRule === null) return 'This event becomes the last one. The later ones are deleted.';
+  return repeatRule
+    ? 'The new repeat replaces the old one from this event on.'
+    : 'Which events should change?';
+}
+
 async function chooseUpdateScope(
   context: AppContextValue,
   { details: { event }, askScope }: EventEdit,
@@ -83,7 +90,7 @@ async function chooseUpdateScope(
   const isRuleChange = changes.repeatRule !== undefined;
   return askScope({
     title: 'Edit a repeating event',
-    message: isRuleChange ? 'The new repeat applies from this event on.' : 'Which events should change?',
+    message: getScopeMessage(changes),
     reference,
     ...toScopeChoices(options.filter(({ scope }) => !isRuleChange || scope !== 'thisEvent')),
   });

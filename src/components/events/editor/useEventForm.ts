@@ -1,11 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { CommonActions, useNavigation, type NavigationProp } from '@react-navigation/native';
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import { getOccurrenceReference, type CalendarEvent, type DeviceCalendar } from '@/domain/calendarEvent';
 import { createEventFormSchema, getChangedFields, type EventFormValues } from '@/domain/events/eventForm';
+import { createRepeatValues } from '@/domain/events/repeatForm';
 import type { RootStackParams } from '@/navigation/routes';
 import { useAppContext } from '@/state/appContext';
 import { useTargetCalendars } from '@/state/events/targetCalendars';
@@ -61,7 +62,7 @@ export function useEventForm(source: EditorSource, isMissing: boolean): EventFor
     return calendarId === null ? defaultCalendar : calendars.find(({ id }) => id === calendarId);
   }
 
-  const { control, handleSubmit } = useForm<EventFormValues>({
+  const { control, handleSubmit, getValues, setValue } = useForm<EventFormValues>({
     defaultValues: initialValues,
     mode: 'onChange',
     resolver: zodResolver(
@@ -78,6 +79,13 @@ export function useEventForm(source: EditorSource, isMissing: boolean): EventFor
     compute: (values: EventFormValues) => Object.keys(getChangedFields(initialValues, values)).length > 0,
   });
   const { discardSheet, closeEditor } = useDiscardGuard(hasChanges);
+
+  // The rest of the series may still exist, and a new event with the stored repeat would duplicate it.
+  useEffect(() => {
+    if (!isMissing || isSavedRef.current) return;
+    const isRepeatEdited = 'repeatRule' in getChangedFields(initialValues, getValues());
+    if (!isRepeatEdited) setValue('repeat', createRepeatValues(null));
+  }, [isMissing, initialValues, getValues, setValue]);
 
   async function saveValues(values: EventFormValues): Promise<void> {
     if (!calendar || isSavedRef.current) return;
