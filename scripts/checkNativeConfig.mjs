@@ -6,7 +6,7 @@ import { test } from 'node:test';
 
 import { DomUtils, parseDocument } from 'htmlparser2';
 
-import { createTemporaryDirectory, PROJECT_DIRECTORY, runExpo } from './expoCli.mjs';
+import { createTemporaryDirectory, PROJECT_DIRECTORY, runExpo, runPackageScript } from './expoCli.mjs';
 
 const PREBUILD_INPUTS = ['app.config.ts', 'package.json', 'assets', 'plugins', 'src/widgets'];
 
@@ -132,5 +132,23 @@ for (const target of ['Hourworth', 'ExpoWidgetsTarget']) {
     assert.deepEqual(readPlistStrings(`ios/${target}/${target}.entitlements`), {
       'com.apple.security.application-groups': ['group.app.hourworth'],
     });
+  });
+}
+
+for (const [platform, configPath] of [
+  ['ios', 'ios/ExpoWidgetsTarget/ExpoWidgetsLayoutRegistry.config.json'],
+  ['android', 'android/app/src/main/expo-widgets-layout-registry.config.json'],
+]) {
+  test(`the ${platform} build step embeds the layouts of the three widgets`, () => {
+    const registryPath = path.join(outputDirectory, `${platform}-layouts.json`);
+
+    runPackageScript(
+      'expo-widgets/scripts/build-layout-registry.mjs',
+      [PROJECT_DIRECTORY, platform, registryPath, path.join(outputDirectory, configPath)],
+      PROJECT_DIRECTORY,
+    );
+
+    const { widgets } = JSON.parse(readFileSync(registryPath, 'utf8'));
+    assert.deepEqual(Object.keys(widgets), ['UpcomingWidget', 'TwoWeekWidget', 'MonthWidget']);
   });
 }

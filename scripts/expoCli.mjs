@@ -12,14 +12,18 @@ export function createTemporaryDirectory() {
   return directory;
 }
 
-/** Runs the Expo CLI offline in `workingDirectory`, and throws with its output if it fails. */
-export function runExpo(cliArguments, workingDirectory) {
-  const cliPath = path.join(PROJECT_DIRECTORY, 'node_modules/expo/bin/cli');
-  const { status, stdout, stderr } = spawnSync(process.execPath, [cliPath, ...cliArguments], {
+/** Runs a script of an installed package offline in `workingDirectory`, and throws with its output if it fails. */
+export function runPackageScript(scriptPath, scriptArguments, workingDirectory) {
+  const absolutePath = path.join(PROJECT_DIRECTORY, 'node_modules', scriptPath);
+  const { status, stdout, stderr } = spawnSync(process.execPath, [absolutePath, ...scriptArguments], {
     cwd: workingDirectory,
     env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     encoding: 'utf8',
   });
   if (status !== 0)
-    throw new Error(`expo ${cliArguments.join(' ')} exited with ${status}:\n${stdout}${stderr}`);
+    throw new Error(`${scriptPath} ${scriptArguments.join(' ')} exited with ${status}:\n${stdout}${stderr}`);
+}
+
+export function runExpo(cliArguments, workingDirectory) {
+  runPackageScript('expo/bin/cli', cliArguments, workingDirectory);
 }
