@@ -53,3 +53,12 @@
 .preview-phone textarea {
   field-sizing: content;
 }
+
+/*
+ * A covered screen keeps its layout, as on a phone. Under `display: none` a FlashList measures every row as
+ * zero high, and so mounts all of them.
+ */
+.preview-phone [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

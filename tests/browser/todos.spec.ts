@@ -97,6 +97,18 @@ test('acceptance 11: with calendar access denied, the banner shows and todos wor
   await expect(getCheckbox(page, 'Buy milk')).toBeChecked();
 });
 
+test('a long list stays virtualized while the editor covers it', async ({ page }) => {
+  await openPreview(page, { scenario: 'large' });
+  await page.getByRole('tab', { name: 'Todos' }).tap();
+  await getRow(page, 'All').tap();
+
+  await getRow(page, 'Task \\d+').first().tap();
+  await getRow(page, 'Cancel').tap();
+
+  await expect(getRow(page, 'Next day')).toBeVisible();
+  expect(await page.getByRole('checkbox').count()).toBeLessThan(60);
+});
+
 test('a swiped row can be deleted and brought back', async ({ page }) => {
   await openHealthList(page);
 
