@@ -53,6 +53,15 @@ test('the picker follows the 24-hour clock setting', () => {
   );
 });
 
+if (Platform.OS === 'ios') {
+  test('the picker offers the years 1900 to 2100', () => {
+    render(buildPicker({ mode: 'date' }));
+
+    const { minimumDate, maximumDate } = getNativeOptions();
+    expect([minimumDate.getFullYear(), maximumDate.getFullYear()]).toEqual([1900, 2100]);
+  });
+}
+
 if (Platform.OS === 'android') {
   test('a re-render does not open the dialog again', () => {
     render(buildPicker()).rerender(buildPicker());

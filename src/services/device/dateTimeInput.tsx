@@ -7,6 +7,10 @@ import { Platform, StyleSheet } from 'react-native';
 
 import type { DateTimeInput, DateTimePickerProps } from '@/services/dateTimeInput';
 
+/** Android's default range. The iOS wheel would reach years that a `LocalDate`, and so a backup, cannot hold. */
+const MINIMUM_DATE = new Date(1900, 0, 1);
+const MAXIMUM_DATE = new Date(2100, 11, 31);
+
 function InlinePicker(props: DateTimePickerProps): ReactElement {
   // The iOS picker has no clock option; it takes the 12- or 24-hour clock from its locale.
   const timeLocale = props.is24Hour ? 'en_GB' : 'en_US';
@@ -16,6 +20,8 @@ function InlinePicker(props: DateTimePickerProps): ReactElement {
       display={props.mode === 'date' ? 'inline' : 'spinner'}
       locale={props.mode === 'time' ? timeLocale : undefined}
       value={new Date(props.valueMs)}
+      minimumDate={MINIMUM_DATE}
+      maximumDate={MAXIMUM_DATE}
       themeVariant={props.colorScheme}
       accentColor={props.accentColor}
       onValueChange={(_event, date) => props.onChange(date.getTime())}
