@@ -35,7 +35,7 @@ function formatItem(json: unknown, listName: BackupFault['listName'], index: num
 
 function formatExpectation(issue: z.core.$ZodIssue): string {
   if (issue.code === 'invalid_type' && issue.expected === 'number') return ' (expected a number)';
-  return issue.code === 'custom' && issue.params ? ` (expected ${issue.params.expected})` : '';
+  return issue.code === 'invalid_format' && issue.format === 'date' ? ' (expected a date as YYYY-MM-DD)' : '';
 }
 
 function describeInvalidValue(

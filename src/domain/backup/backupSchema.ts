@@ -26,13 +26,16 @@ const PERIOD_KEY_CHECKS: Record<PeriodScope, (periodKey: string) => boolean> = {
 };
 
 const idSchema = z.string().regex(/^[\w-]{1,64}$/);
-const dateSchema = z.string().refine(isLocalDate, { params: { expected: 'a date as YYYY-MM-DD' } });
+/** A year below 1000 would not compare correctly as a `LocalDate`. */
+const dateSchema = z.iso.date().regex(/^[1-9]/);
 /** A tool that rewrites the file can put a space before the time, or use an offset. The database holds UTC. */
-const instantSchema = z
+const rewrittenInstantSchema = z
   .string()
   .overwrite((text) => text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
   .pipe(z.iso.datetime({ offset: true }))
-  .transform((text) => (text.endsWith('Z') ? text : new Date(text).toISOString()));
+  .transform((text) => new Date(text).toISOString());
+/** Every check has an instant, so the form that the app writes is tried first and needs no conversion. */
+const instantSchema = z.iso.datetime().or(rewrittenInstantSchema);
 
 const recurrencePeriodSchema = z
   .object({
