@@ -55,6 +55,15 @@ describe('saving', () => {
     expect(screen.getByText('Choose at least one day')).toBeOnTheScreen();
   });
 
+  test('notes that are too long are reported in a toast', async () => {
+    await renderEditor(CALL_TODO);
+    await typeText('Notes', 'a'.repeat(5001));
+
+    await press('Save');
+
+    expect(screen.getByText('The notes are too long. Use at most 5,000 characters.')).toBeOnTheScreen();
+  });
+
   test('a failed save keeps the editor open with its input', async () => {
     const standIns = await renderNewEditor();
     await typeText('Title', 'Call');
@@ -64,6 +73,17 @@ describe('saving', () => {
 
     expect(screen.getByText('Couldn’t save that. Nothing was changed.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Call');
+  });
+
+  test('a successful save removes the message of a failed one', async () => {
+    const standIns = await renderEditor(CALL_TODO);
+    standIns.inMemoryDatabase.shouldFailWrites = true;
+    await press('Save');
+    standIns.inMemoryDatabase.shouldFailWrites = false;
+
+    await press('Save');
+
+    expect(screen.queryByText('Couldn’t save that. Nothing was changed.')).toBeNull();
   });
 
   test('leaving with unsaved changes asks first', async () => {

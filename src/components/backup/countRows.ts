@@ -1,6 +1,5 @@
-import type { BackupCounts } from '@/domain/backup/backupContents';
-
 import type { IconName } from '@/components/ui/Icon';
+import type { BackupCounts } from '@/domain/backup/backupContents';
 
 /** The counted parts of a backup, in display order. */
 export const COUNT_ROWS: { key: keyof BackupCounts; label: string; icon: IconName }[] = [

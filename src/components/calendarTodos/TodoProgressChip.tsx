@@ -7,6 +7,7 @@ import { PressTarget } from '@/components/ui/PressTarget';
 import { createThemedStyles } from '@/components/ui/theme';
 import { iconSizes, MAX_GRID_FONT_SCALE, radii, spacing } from '@/constants/tokens';
 import type { LocalDate } from '@/domain/localDate';
+import { isProgressComplete } from '@/domain/todos/todoStatus';
 import { useFormatters } from '@/state/display';
 import { useDayTodos } from '@/state/todos/todoHooks';
 
@@ -35,8 +36,9 @@ export function TodoProgressChip({ date, width }: TodoProgressChipProps): ReactN
   const fitsBesideIcon = (text: string): boolean =>
     text.length * CHARACTER_WIDTH * fontScale + ICON_AND_PADDING_WIDTH <= width;
   const fullText = formatTodoProgress(progress);
-  const text = fitsBesideIcon(fullText) ? fullText : `${progress.doneCount}/${progress.totalCount}`;
-  const isComplete = progress.totalCount > 0 && progress.doneCount === progress.totalCount;
+  const shortText = progress.totalCount === 0 ? '–' : `${progress.doneCount}/${progress.totalCount}`;
+  const text = fitsBesideIcon(fullText) ? fullText : shortText;
+  const isComplete = isProgressComplete(progress);
   const tone = isComplete ? 'cost' : 'text';
 
   return (

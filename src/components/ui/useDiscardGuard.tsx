@@ -1,6 +1,9 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef, useState, type ReactNode } from 'react';
 
+import { useAppContext } from '@/state/appContext';
+import { getToastStore } from '@/state/toast';
+
 import { ActionSheet } from './ActionSheet';
 
 interface DiscardGuard {
@@ -15,6 +18,7 @@ interface DiscardGuard {
 /** Asks before an editor with unsaved changes closes, by Cancel, Android back or any other navigation. */
 export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
   const navigation = useNavigation();
+  const toastStore = getToastStore(useAppContext());
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
   const isClosingRef = useRef(false);
 
@@ -26,14 +30,19 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
     }
   });
 
-  function closeEditor(navigate = (): void => navigation.goBack()): void {
+  function closeEditor(navigate?: () => void): void {
     if (isClosingRef.current) return;
     isClosingRef.current = true;
-    navigate();
+    if (navigate) navigate();
+    else navigation.goBack();
   }
 
   function closeAfter(write: () => boolean): void {
-    if (!isClosingRef.current && write()) closeEditor();
+    if (isClosingRef.current) return;
+    // The message of a failed attempt must not outlast this one, but an Undo stays available.
+    const { toast, hideToast } = toastStore.getState();
+    if (!toast?.action) hideToast();
+    if (write()) closeEditor();
   }
 
   const discardSheet = pendingAction && (

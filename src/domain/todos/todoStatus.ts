@@ -47,6 +47,10 @@ export function countProgress(statuses: readonly TodoStatus[]): Progress {
   return { doneCount, totalCount: doneCount + uncheckedCount };
 }
 
+export function isProgressComplete({ doneCount, totalCount }: Progress): boolean {
+  return totalCount > 0 && doneCount === totalCount;
+}
+
 export function getProgress(todos: readonly Todo[], date: LocalDate): Progress {
   return countProgress(todos.map((todo) => getTodoStatus(todo, date)));
 }

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useForm, useFormState } from 'react-hook-form';
+import { useForm, useFormState, type FieldErrors } from 'react-hook-form';
 
 import { EditorHeader } from '@/components/ui/ScreenHeader';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
@@ -10,6 +10,7 @@ import type { LocalDate } from '@/domain/localDate';
 import { getParentError } from '@/domain/todos/parentError';
 import type { Todo } from '@/domain/todos/todo';
 import { todoFormSchema, type TodoFormValues } from '@/domain/todos/todoForm';
+import { useShowToast } from '@/state/toast';
 import { useTodoActions, useTodos } from '@/state/todos/todoHooks';
 
 import { ChildTodos } from './ChildTodos';
@@ -31,6 +32,7 @@ interface TodoFormProps {
 
 export function TodoForm({ todo, defaultValues, date }: TodoFormProps): ReactNode {
   const todos = useTodos();
+  const showToast = useShowToast();
   const { saveTodo, stopRepeating, deleteTodo } = useTodoActions();
   const { control, handleSubmit, setError, getValues } = useForm({
     defaultValues,
@@ -46,13 +48,17 @@ export function TodoForm({ todo, defaultValues, date }: TodoFormProps): ReactNod
     return parentError === null && saveTodo(todoId, values);
   }
 
-  function saveForm(): void {
-    void handleSubmit((values) => closeAfter(() => saveValues(values)))();
+  /** These messages can be scrolled out of view. The title's cannot, since its field takes the focus. */
+  function reportErrors({ notes, weekdays }: FieldErrors<TodoFormValues>): void {
+    if (notes) showToast(`The notes are too long. ${notes.message}.`);
+    else if (weekdays) showToast(`${weekdays.message} to repeat on.`);
   }
 
-  function saveAndStopRepeating(habitId: string): void {
-    void handleSubmit((values) => closeAfter(() => saveValues(values) && stopRepeating(habitId)))();
+  function submitForm(write: (values: TodoFormValues) => boolean): void {
+    void handleSubmit((values) => closeAfter(() => write(values)), reportErrors)();
   }
+
+  const saveForm = (): void => submitForm(saveValues);
 
   return (
     <ScreenLayout header={<EditorHeader title={todo ? 'Edit todo' : 'New todo'} onSave={saveForm} />}>
@@ -70,7 +76,7 @@ export function TodoForm({ todo, defaultValues, date }: TodoFormProps): ReactNod
           todo={todo}
           date={date}
           getText={getValues}
-          onStopRepeating={() => saveAndStopRepeating(todo.id)}
+          onStopRepeating={() => submitForm((values) => saveValues(values) && stopRepeating(todo.id))}
           onDelete={() => closeAfter(() => deleteTodo(todo.id))}
         />
       )}

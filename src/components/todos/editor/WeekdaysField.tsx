@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { FieldError } from '@/components/ui/FieldError';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { spacing } from '@/constants/tokens';
 import { getWeekdayInitial, getWeekdayName } from '@/domain/dateFormat';
 import { listWeekdays } from '@/domain/localDate';
@@ -13,6 +14,7 @@ import { useSetting } from '@/state/settings';
 import type { TodoFieldProps } from './todoControl';
 
 export function WeekdaysField({ control }: TodoFieldProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const firstWeekday = useSetting('firstWeekday');
   const { value: weekdays, onChange } = useController({ control, name: 'weekdays' }).field;
 
@@ -22,7 +24,7 @@ export function WeekdaysField({ control }: TodoFieldProps): ReactNode {
 
   return (
     <View style={styles.field}>
-      <View style={styles.chips}>
+      <View style={[styles.chips, isLargeText && styles.wrappedChips]}>
         {listWeekdays(firstWeekday).map((weekday) => (
           <ChoiceChip
             key={weekday}
@@ -41,4 +43,5 @@ export function WeekdaysField({ control }: TodoFieldProps): ReactNode {
 const styles = StyleSheet.create({
   field: { paddingHorizontal: spacing.sm, paddingVertical: spacing.md, gap: spacing.sm },
   chips: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: spacing.sm },
+  wrappedChips: { justifyContent: 'center', columnGap: spacing.sm },
 });

@@ -11,6 +11,7 @@ import { spacing } from '@/constants/tokens';
 import type { Progress } from '@/domain/todos/todo';
 import { buildTodoList, TODAY_LIST_ID } from '@/domain/todos/todoList';
 import { listTodoRows } from '@/domain/todos/todoRows';
+import { isProgressComplete } from '@/domain/todos/todoStatus';
 import { getTree } from '@/domain/todos/tree';
 import { useToday } from '@/state/clock';
 import { useFormatters } from '@/state/display';
@@ -30,7 +31,6 @@ const MemoizedTodoRow = memo(TodoRow);
 
 function TodayHeader({ progress, onPress }: { progress: Progress; onPress: () => void }): ReactNode {
   const dateText = useFormatters().formatLongWeekdayDate(useToday());
-  const isComplete = progress.totalCount > 0 && progress.doneCount === progress.totalCount;
   return (
     <PressTarget
       label={`Today, ${progress.doneCount} of ${progress.totalCount} done`}
@@ -41,7 +41,7 @@ function TodayHeader({ progress, onPress }: { progress: Progress; onPress: () =>
       <View style={styles.titles}>
         <AppText variant="heading">Today</AppText>
         <AppText variant="label" weight="regular" tone="mutedText">
-          {isComplete ? `${dateText} · All done` : dateText}
+          {isProgressComplete(progress) ? `${dateText} · All done` : dateText}
         </AppText>
       </View>
       <Icon name="chevron-forward" size="sm" tone="mutedText" />

@@ -8,7 +8,7 @@ import type { MoveTodo } from '@/state/todos/listOrder';
 
 import { createDragSession, type DragSession, type DropTarget } from './dragSession';
 
-/** What a drag handle drives. Its identity does not change during a drag or on a check. */
+/** What a drag handle drives. Its identity does not change during a drag, on a check or on a date step. */
 export interface ReorderControls {
   translationY: SharedValue<number>;
   startDrag: (todoId: string) => void;
@@ -33,6 +33,10 @@ export function useRowReorder(
   const sessionRef = useRef<DragSession | null>(null);
   const [drag, setDrag] = useState<{ session: DragSession; dropTarget: DropTarget } | null>(null);
   const isDragging = drag !== null;
+  const onMoveRef = useRef(onMove);
+  useEffect(() => {
+    onMoveRef.current = onMove;
+  });
 
   function startDrag(todoId: string): void {
     const session = listRef.current && createDragSession(listRef.current, todoId);
@@ -48,7 +52,7 @@ export function useRowReorder(
     setDrag(null);
     if (!session || isCanceled) return;
     playHaptic('impact');
-    onMove(session.item.todo.id, session.findDropTarget(finalTranslationY).offset);
+    onMoveRef.current(session.item.todo.id, session.findDropTarget(finalTranslationY).offset);
   }
 
   const followDrag = useEffectEvent(() => {
