@@ -45,7 +45,7 @@ module.exports = {
   testTimeout: 120_000,
   workerIdleMemoryLimit: '2GB',
   projects: [
-    createProject('node', 'ios', ['domain', 'database', 'calendarStore', 'tasks']),
+    createProject('node', 'ios', ['domain', 'database', 'calendarStore']),
     createPlatformProject('ios'),
     createPlatformProject('android'),
   ],

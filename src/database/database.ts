@@ -11,12 +11,8 @@ export async function openAppDatabase(client: SQLiteDatabase): Promise<Database>
   const database = drizzle(createCachingClient(client), { casing: 'snake_case' });
   // With foreign keys on, a migration that recreates a table would delete its child rows.
   client.execSync('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = OFF;');
-  const changeCountBefore = getChangeCount(client);
   await migrate(database, migrations);
-  // The check reads every child row, so it runs only after a migration.
-  if (getChangeCount(client) !== changeCountBefore) {
-    assertForeignKeys(client);
-  }
+  verifyMigrations(client);
   client.execSync('PRAGMA foreign_keys = ON;');
   return database;
 }
@@ -37,13 +33,15 @@ function createCachingClient(client: SQLiteDatabase): SQLiteDatabase {
   return { prepareSync } as SQLiteDatabase;
 }
 
-function getChangeCount(client: SQLiteDatabase): number | undefined {
-  return client.getAllSync<{ count: number }>('SELECT total_changes() AS count')[0]?.count;
-}
+/** The check reads every child row, so `user_version` records the number of migrations that have passed it. */
+function verifyMigrations(client: SQLiteDatabase): void {
+  const migrationCount = migrations.journal.entries.length;
+  const [row] = client.getAllSync<{ user_version: number }>('PRAGMA user_version');
+  if (row?.user_version === migrationCount) return;
 
-function assertForeignKeys(client: SQLiteDatabase): void {
   const violationCount = client.getAllSync('PRAGMA foreign_key_check').length;
   if (violationCount > 0) {
     throw new Error(`foreign_key_check must report no rows after migration, received ${violationCount}`);
   }
+  client.execSync(`PRAGMA user_version = ${migrationCount}`);
 }

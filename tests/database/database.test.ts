@@ -75,3 +75,14 @@ test('a migration that leaves a row without its parent rejects', async () => {
 
   await expect(openAppDatabase(client)).rejects.toThrow('foreign_key_check must report no rows');
 });
+
+test('a row without its parent is still reported at the next start', async () => {
+  client.execSync(`
+    CREATE TABLE parents (id PRIMARY KEY);
+    CREATE TABLE children (parent_id REFERENCES parents);
+    INSERT INTO children VALUES ('missing');
+  `);
+  await Promise.allSettled([openAppDatabase(client)]);
+
+  await expect(openAppDatabase(client)).rejects.toThrow('foreign_key_check must report no rows');
+});

@@ -155,3 +155,12 @@ describe('the Themes screen', () => {
     expect(screen.getByText('Couldn’t save that. Nothing was changed.')).toBeOnTheScreen();
   });
 });
+
+test('a theme pasted with a null character is whole after a restart', async () => {
+  const standIns = await openThemes();
+  await typeText('Day theme', 'Deep\0 work');
+
+  await restartApp(standIns);
+
+  expect(screen.getByRole('button', { name: 'Day theme: Deep work' })).toBeOnTheScreen();
+});

@@ -42,6 +42,12 @@ export function ThemeLine(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  line: { minHeight: LINE_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  line: {
+    marginTop: spacing.xs,
+    minHeight: LINE_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
   text: { flex: 1 },
 });

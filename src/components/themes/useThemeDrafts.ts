@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { getLengthError, type GoalTheme } from '@/domain/goalTheme';
+import { toStorableText } from '@/domain/text';
 import { useAppContext } from '@/state/appContext';
 import { getGoalThemeStore, useGoalThemeTexts } from '@/state/goalThemes';
 
@@ -35,7 +36,7 @@ export function useThemeDrafts(): ThemeDrafts {
   }
 
   function changeText(period: ThemePeriod, text: string): void {
-    const error = storeTheme({ ...period, text: text.trim() });
+    const error = storeTheme({ ...period, text: toStorableText(text).trim() });
     setDrafts((previousDrafts) => ({ ...previousDrafts, [period.periodKey]: { text, error } }));
   }
 

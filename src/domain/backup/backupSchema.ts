@@ -5,7 +5,7 @@ import { MAX_GOAL_THEME_LENGTH } from '../goalTheme';
 import { isLocalDate } from '../localDate';
 import { PERIOD_SCOPES, type PeriodScope } from '../periodKey';
 import { portableSettingsSchema } from '../settings';
-import { countCodePoints } from '../text';
+import { countCodePoints, toStorableText } from '../text';
 import { MINUTES_PER_DAY } from '../time';
 import { RECURRENCE_TYPES } from '../todoRecurrence';
 import { PRIORITIES } from '../todos/todo';
@@ -76,6 +76,7 @@ const todoSchema = z.object({
 
 const themeTextSchema = z
   .string()
+  .overwrite(toStorableText)
   .min(1)
   .refine((text) => countCodePoints(text) <= MAX_GOAL_THEME_LENGTH);
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { countCodePoints } from '../text';
+import { countCodePoints, toStorableText } from '../text';
 import type { Folder, TodoRecord } from './todo';
 
 /** Lengths are in code points. */
@@ -14,8 +14,7 @@ function limitLength(schema: z.ZodString, maxLength: number): z.ZodString {
   });
 }
 
-/** SQLite ends a text at a null character, and turns half of a surrogate pair into three characters. */
-const storableTextSchema = z.string().overwrite((text) => text.replaceAll('\0', '').toWellFormed());
+const storableTextSchema = z.string().overwrite(toStorableText);
 
 /** Pasted text can hold line breaks, which a one-line value replaces with spaces. */
 function createLineSchema(emptyMessage: string): z.ZodString {
