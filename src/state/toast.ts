@@ -16,11 +16,25 @@ interface ToastState {
   hideToast: () => void;
 }
 
-export const getToastStore = defineStore<ToastState>((_context, set) => ({
-  toast: null,
-  showToast: (message, action) => set({ toast: { message, action } }),
-  hideToast: () => set({ toast: null }),
-}));
+const MESSAGE_DURATION_MS = 4000;
+const ACTION_DURATION_MS = 7000;
+
+export const getToastStore = defineStore<ToastState>((_context, set) => {
+  let timeoutId: ReturnType<typeof setTimeout> | undefined;
+
+  function hideToast(): void {
+    clearTimeout(timeoutId);
+    set({ toast: null });
+  }
+
+  function showToast(message: string, action?: ToastAction): void {
+    clearTimeout(timeoutId);
+    timeoutId = setTimeout(hideToast, action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS);
+    set({ toast: { message, action } });
+  }
+
+  return { toast: null, showToast, hideToast };
+});
 
 export function useShowToast(): ToastState['showToast'] {
   return getToastStore(useAppContext()).getState().showToast;

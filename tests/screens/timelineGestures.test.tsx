@@ -4,7 +4,7 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { buildStoredEvent, buildTiming } from '../support/buildEvents';
 import { press, runAccessibilityAction } from '../support/interactions';
 import { listRenders } from '../support/renderLog';
-import { renderApp, restartApp } from '../support/renderApp';
+import { advanceTime, renderApp, restartApp } from '../support/renderApp';
 import { createTimelineDriver, getBlock, swipePage } from '../support/timeline';
 
 const STANDUP = { title: 'Standup', start: '2027-01-13T09:00', end: '2027-01-13T10:00' };
@@ -126,6 +126,17 @@ describe('moving', () => {
     await press('Undo');
 
     expect(getStoredTiming()).toEqual(buildTiming(STANDUP.start, STANDUP.end));
+  });
+
+  test('Undo ends after seven seconds, also when the user changes screens meanwhile', async () => {
+    const { timeline } = await renderTimeline();
+    await timeline.drag({ hour: 9.5 }, { hour: 12.5 });
+
+    await advanceTime(4000);
+    await press('Settings', 'tab');
+    await advanceTime(4000);
+
+    expect(screen.queryByText('Undo')).toBeNull();
   });
 
   test('a canceled drag saves nothing', async () => {

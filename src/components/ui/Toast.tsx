@@ -12,9 +12,6 @@ import { AppText } from './AppText';
 import { PressTarget } from './PressTarget';
 import { createThemedStyles, useColors } from './theme';
 
-const MESSAGE_DURATION_MS = 4000;
-const ACTION_DURATION_MS = 7000;
-
 function ToastCard({ toast, onHide }: { toast: ToastContent; onHide: () => void }): ReactNode {
   const styles = useStyles();
   const colors = useColors();
@@ -27,9 +24,7 @@ function ToastCard({ toast, onHide }: { toast: ToastContent; onHide: () => void 
   useEffect(() => {
     progress.set(withTiming(1, { duration: MOTION_DURATION_MS }));
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timeoutId = setTimeout(onHide, toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS);
-    return () => clearTimeout(timeoutId);
-  }, [toast, onHide, progress]);
+  }, [toast, progress]);
 
   const { message, action } = toast;
   return (
