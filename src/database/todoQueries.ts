@@ -13,17 +13,31 @@ type TodoDetailTable = typeof todoChecksTable | typeof todoSkipsTable | typeof t
 
 /** The ASCII unit separator, which no date or id contains. */
 const VALUE_SEPARATOR = '\u001f';
+const DATE_LENGTH = 'YYYY-MM-DD'.length;
 
-/** Reads `column` as one row per todo, since years of checks are too many rows to map at start-up. */
+interface ValueQuery {
+  table: TodoDetailTable;
+  /** The second column of the table's primary key. */
+  column: SQLiteColumn;
+  /** A column whose text is appended to each value. */
+  suffix?: SQLiteColumn;
+  /** Every todo by default. */
+  todoIds?: readonly string[];
+}
+
+/** Reads a column as one row per todo, in order, since years of checks are too many rows to map one by one. */
 function readValuesByTodoId(
   database: Database,
-  table: TodoDetailTable,
-  column: SQLiteColumn,
+  { table, column, suffix, todoIds }: ValueQuery,
 ): Map<string, string[]> {
   // The primary key gives this order for free, whereas an `order by` inside the aggregate sorts again.
   const sorted = database
-    .select({ todoId: table.todoId, value: column })
+    .select({
+      todoId: table.todoId,
+      value: (suffix ? sql`${column} || ${suffix}` : sql`${column}`).as('value'),
+    })
     .from(table)
+    .where(todoIds && isInList(table.todoId, todoIds))
     .orderBy(table.todoId, column)
     .as('sorted');
   const rows = database
@@ -33,6 +47,7 @@ function readValuesByTodoId(
     })
     .from(sorted)
     .groupBy(sorted.todoId)
+    .orderBy(sorted.todoId)
     .all();
   return new Map(rows.map(({ todoId, joinedValues }) => [todoId, joinedValues.split(VALUE_SEPARATOR)]));
 }
@@ -42,15 +57,24 @@ function readFolders(database: Database): Folder[] {
 }
 
 function readTodoRecords(database: Database): TodoRecord[] {
-  const folderIdsByTodoId = readValuesByTodoId(database, todoFoldersTable, todoFoldersTable.folderId);
+  const folderIdsByTodoId = readValuesByTodoId(database, {
+    table: todoFoldersTable,
+    column: todoFoldersTable.folderId,
+  });
   const rows = database.select().from(todosTable).orderBy(todosTable.sortIndex, todosTable.id).all();
   return rows.map((row) => ({ ...row, folderIds: folderIdsByTodoId.get(row.id) ?? [] }));
 }
 
 /** Reads every todo with its history, and every folder. */
 export function readTodoSnapshot(database: Database): TodoSnapshot {
-  const checkedDatesByTodoId = readValuesByTodoId(database, todoChecksTable, todoChecksTable.date);
-  const skippedDatesByTodoId = readValuesByTodoId(database, todoSkipsTable, todoSkipsTable.date);
+  const checkedDatesByTodoId = readValuesByTodoId(database, {
+    table: todoChecksTable,
+    column: todoChecksTable.date,
+  });
+  const skippedDatesByTodoId = readValuesByTodoId(database, {
+    table: todoSkipsTable,
+    column: todoSkipsTable.date,
+  });
   return {
     folders: readFolders(database),
     todos: readTodoRecords(database).map((record) => ({
@@ -63,19 +87,25 @@ export function readTodoSnapshot(database: Database): TodoSnapshot {
 
 /** Reads the checks and skips of `todoIds`, ordered by todo id and date. */
 export function readHistoryRows(database: Database, todoIds: readonly string[]): TodoHistoryRows {
+  const { date, checkedAt } = todoChecksTable;
+  const checks = readValuesByTodoId(database, {
+    table: todoChecksTable,
+    column: date,
+    suffix: checkedAt,
+    todoIds,
+  });
+  const skips = readValuesByTodoId(database, { table: todoSkipsTable, column: todoSkipsTable.date, todoIds });
   return {
-    checks: database
-      .select()
-      .from(todoChecksTable)
-      .where(isInList(todoChecksTable.todoId, todoIds))
-      .orderBy(todoChecksTable.todoId, todoChecksTable.date)
-      .all(),
-    skips: database
-      .select()
-      .from(todoSkipsTable)
-      .where(isInList(todoSkipsTable.todoId, todoIds))
-      .orderBy(todoSkipsTable.todoId, todoSkipsTable.date)
-      .all(),
+    checks: [...checks].flatMap(([todoId, values]) =>
+      values.map((value) => ({
+        todoId,
+        date: value.slice(0, DATE_LENGTH),
+        checkedAt: value.slice(DATE_LENGTH),
+      })),
+    ),
+    skips: [...skips].flatMap(([todoId, dates]) =>
+      dates.map((skippedDate) => ({ todoId, date: skippedDate })),
+    ),
   };
 }
 

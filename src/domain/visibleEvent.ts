@@ -66,7 +66,7 @@ export function toVisibleEvent(
 }
 
 /** On Hermes, `localeCompare` creates a platform collator for each call. */
-const TITLE_COLLATOR = new Intl.Collator();
+const TITLE_COLLATOR = new Intl.Collator(undefined, { numeric: true });
 
 /** Orders all-day events first, then by start, longer events first, then by title. */
 export function compareEvents(left: VisibleEvent, right: VisibleEvent): number {

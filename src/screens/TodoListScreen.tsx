@@ -5,6 +5,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { FolderMenuButton } from '@/components/todos/folders/FolderMenuButton';
 import { DateStepper } from '@/components/todos/list/DateStepper';
 import { TodoListView } from '@/components/todos/list/TodoListView';
+import { DeferredMount } from '@/components/ui/DeferredMount';
 import { EmptyView } from '@/components/ui/EmptyView';
 import type { IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -93,16 +94,18 @@ export function TodoListScreen({ route }: NativeStackScreenProps<TodoStackParams
       addButton={{ label: 'Add todo', onPress: addTodo }}
     >
       <DateStepper date={date} onChange={(nextDate) => setChosenDate(nextDate === today ? null : nextDate)} />
-      <TodoListView
-        listId={listId}
-        date={date}
-        emptyView={
-          <EmptyView
-            {...(smartList?.emptyContent ?? EMPTY_FOLDER_CONTENT)}
-            action={{ label: 'Add a todo', onPress: addTodo }}
-          />
-        }
-      />
+      <DeferredMount>
+        <TodoListView
+          listId={listId}
+          date={date}
+          emptyView={
+            <EmptyView
+              {...(smartList?.emptyContent ?? EMPTY_FOLDER_CONTENT)}
+              action={{ label: 'Add a todo', onPress: addTodo }}
+            />
+          }
+        />
+      </DeferredMount>
     </ScreenLayout>
   );
 }

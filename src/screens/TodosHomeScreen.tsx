@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FolderTree } from '@/components/todos/home/FolderTree';
 import { SmartListTile } from '@/components/todos/home/SmartListTile';
 import { TodayCard } from '@/components/todos/home/TodayCard';
+import { DeferredMount } from '@/components/ui/DeferredMount';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListItem } from '@/components/ui/ListItem';
 import { RootHeader } from '@/components/ui/ScreenHeader';
@@ -22,7 +23,8 @@ export function TodosHomeScreen({
 }: NativeStackScreenProps<TodoStackParams, 'TodosHome'>): ReactNode {
   const rootNavigation = useNavigation();
   const today = useToday();
-  const todos = useTodos();
+  // The counts follow a check in a background render.
+  const todos = useDeferredValue(useTodos());
   const folders = useFolders();
   const countsByListId = countOpenTodosByListId({ todos, folders });
 
@@ -49,30 +51,32 @@ export function TodosHomeScreen({
         onPress: () => rootNavigation.navigate('TodoEditor', { dueDate: today }),
       }}
     >
-      <TodayCard onOpenList={() => openList(TODAY_LIST_ID)} />
-      <View style={styles.tiles}>
-        <SmartListTile
-          title="All"
-          icon="albums-outline"
-          todoCount={countsByListId.get(ALL_LIST_ID) ?? 0}
-          onPress={() => openList(ALL_LIST_ID)}
-        />
-        <SmartListTile
-          title="Inbox"
-          icon="file-tray-outline"
-          todoCount={countsByListId.get(INBOX_LIST_ID) ?? 0}
-          onPress={() => openList(INBOX_LIST_ID)}
-        />
-      </View>
-      <FolderTree countsByListId={countsByListId} onOpenList={openList} />
-      <Surface>
-        <ListItem
-          title="Themes"
-          subtitle="Your focus, from today to a lifetime"
-          icon="flag-outline"
-          onPress={() => rootNavigation.navigate('GoalThemes')}
-        />
-      </Surface>
+      <DeferredMount>
+        <TodayCard onOpenList={() => openList(TODAY_LIST_ID)} />
+        <View style={styles.tiles}>
+          <SmartListTile
+            title="All"
+            icon="albums-outline"
+            todoCount={countsByListId.get(ALL_LIST_ID) ?? 0}
+            onPress={() => openList(ALL_LIST_ID)}
+          />
+          <SmartListTile
+            title="Inbox"
+            icon="file-tray-outline"
+            todoCount={countsByListId.get(INBOX_LIST_ID) ?? 0}
+            onPress={() => openList(INBOX_LIST_ID)}
+          />
+        </View>
+        <FolderTree countsByListId={countsByListId} onOpenList={openList} />
+        <Surface>
+          <ListItem
+            title="Themes"
+            subtitle="Your focus, from today to a lifetime"
+            icon="flag-outline"
+            onPress={() => rootNavigation.navigate('GoalThemes')}
+          />
+        </Surface>
+      </DeferredMount>
     </ScreenLayout>
   );
 }

@@ -23,7 +23,8 @@ export function PageSubtitle(): ReactNode {
 
   function describePage(): string {
     if (view === 'month' && !isLoading) {
-      return formatCount(events.filter((event) => event.role !== 'tracked').length, 'event');
+      const eventCount = events.filter((event) => event.role !== 'tracked').length;
+      return eventCount === 0 ? 'No events' : formatCount(eventCount, 'event');
     }
     if (view !== 'day') return formatDateRange(totalRange);
     return showWeekNumbers

@@ -1,7 +1,8 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import { DeferredMount } from '@/components/ui/DeferredMount';
 import { addPages, getCalendarPage, type CalendarPage, type PageOptions } from '@/domain/calendarPage';
 import type { LocalDate } from '@/domain/localDate';
 import { useAnchorDate, usePageOptions } from '@/state/calendarView';
@@ -28,9 +29,6 @@ const PAGE_OFFSETS = [-1, 0, 1];
 
 function PagerPage(props: PagerPageProps): ReactNode {
   const { axis, pageSize, position, index, isCurrent, anchorDate, options, renderPage } = props;
-  // A neighbor mounts in a background render, so that the current page paints first.
-  const hasMounted = useDeferredValue(true, isCurrent);
-  const isRendered = isCurrent || hasMounted;
   const slideStyle = useAnimatedStyle(() => {
     const offset = (index - position.get()) * pageSize;
     return {
@@ -44,7 +42,7 @@ function PagerPage(props: PagerPageProps): ReactNode {
       pointerEvents="box-none"
       style={[StyleSheet.absoluteFill, slideStyle]}
     >
-      {isRendered && renderPage(getCalendarPage(anchorDate, options))}
+      <DeferredMount isUrgent={isCurrent}>{renderPage(getCalendarPage(anchorDate, options))}</DeferredMount>
     </Animated.View>
   );
 }

@@ -8,7 +8,7 @@ import { formatAxisLabel } from '@/domain/insights/insightLabels';
 import type { InsightScope } from '@/domain/insights/period';
 import type { ChartBar } from '@/domain/insights/periodInsights';
 import { isDateInRange } from '@/domain/localDate';
-import { estimateTextWidth } from '@/domain/timeline/blockContent';
+import { estimateTextWidth } from '@/domain/textWidth';
 import { useToday } from '@/state/clock';
 
 import { BarButton } from './BarButton';

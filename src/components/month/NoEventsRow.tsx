@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
+import { ADD_BUTTON_CLEARANCE } from '@/components/ui/AddButton';
 import { AppText } from '@/components/ui/AppText';
 import { LoadingSkeleton } from '@/components/ui/LoadingSkeleton';
 import { spacing } from '@/constants/tokens';
@@ -40,6 +41,12 @@ export function NoEventsRow({ isLoading, isError }: Pick<VisibleEvents, 'isLoadi
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.lg },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingLeft: spacing.lg,
+    paddingRight: ADD_BUTTON_CLEARANCE - spacing.sm,
+  },
   message: { flexShrink: 1 },
 });

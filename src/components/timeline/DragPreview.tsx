@@ -100,5 +100,5 @@ export function DragPreview({ store, ...gestureProps }: GestureProps & { store: 
 const useStyles = createThemedStyles((colors) => ({
   veil: { position: 'absolute', backgroundColor: colors.surface, opacity: 0.6, pointerEvents: 'none' },
   preview: { position: 'absolute', borderRadius: radii.sm, boxShadow: FLOATING_SHADOW },
-  body: { flex: 1, paddingLeft: PREVIEW_PADDING, paddingTop: spacing.xxs, overflow: 'hidden' },
+  body: { flex: 1, paddingLeft: PREVIEW_PADDING, paddingTop: spacing.xs, overflow: 'hidden' },
 }));

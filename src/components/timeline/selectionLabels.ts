@@ -1,7 +1,7 @@
 import { textVariants } from '@/constants/tokens';
+import { estimateTextWidth } from '@/domain/textWidth';
 import { getElapsedMinutes, getMinuteOfDay, MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/domain/time';
 import { formatDuration } from '@/domain/timeFormat';
-import { estimateTextWidth } from '@/domain/timeline/blockContent';
 import { getEventCost } from '@/domain/totals';
 
 import { toScreenSize } from './geometry';
@@ -19,7 +19,7 @@ interface SelectionLabels {
 
 export const PREVIEW_PADDING = 8;
 
-const MIN_LABEL_HEIGHT = 54;
+const MIN_LABEL_HEIGHT = 56;
 
 /** Returns the live time, duration and cost of a draft or a lifted event. */
 export function getSelectionLabels(

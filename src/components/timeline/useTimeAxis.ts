@@ -42,8 +42,10 @@ interface TimeAxisBinding {
 /** The room after midnight, which lets the last hour scroll clear of the add button. */
 export const TIME_AXIS_END_PADDING = ADD_BUTTON_CLEARANCE;
 
-/** How far into the viewport the current time is when the timeline opens. */
-const CURRENT_TIME_INSETS = { vertical: 205, horizontal: 130 };
+/** About how far into the viewport the current time is when the timeline opens. */
+const CURRENT_TIME_INSETS = { vertical: 190, horizontal: 100 };
+/** The room before the first hour line, which shows the whole of its label. */
+const FIRST_HOUR_INSETS = { vertical: 16, horizontal: 22 };
 
 export function useTimeAxis(): TimeAxisBinding {
   const context = useAppContext();
@@ -54,8 +56,11 @@ export function useTimeAxis(): TimeAxisBinding {
 
   function getCurrentTimeOffset(): { x: number; y: number } {
     const minute = getMinuteOfDay(getClockStore(context).getState().nowMs);
-    const inset = CURRENT_TIME_INSETS[isVertical ? 'vertical' : 'horizontal'];
-    const offset = Math.max(0, Math.round((minute / MINUTES_PER_HOUR) * storedHourSize - inset));
+    const orientation = isVertical ? 'vertical' : 'horizontal';
+    const firstHour = Math.round(
+      minute / MINUTES_PER_HOUR - CURRENT_TIME_INSETS[orientation] / storedHourSize,
+    );
+    const offset = Math.max(0, firstHour * storedHourSize - FIRST_HOUR_INSETS[orientation]);
     return isVertical ? { x: 0, y: offset } : { x: offset, y: 0 };
   }
 

@@ -1,5 +1,5 @@
 import { textVariants, type TextVariant } from '@/constants/tokens';
-import { estimateTextWidth } from '@/domain/timeline/blockContent';
+import { estimateTextWidth } from '@/domain/textWidth';
 
 const FIGURE_VARIANTS: TextVariant[] = ['display', 'headline', 'title'];
 

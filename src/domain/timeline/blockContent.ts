@@ -1,3 +1,5 @@
+import { estimateTextWidth } from '../textWidth';
+
 export interface TextMetrics {
   fontSize: number;
   lineHeight: number;
@@ -37,20 +39,6 @@ const MIN_INLINE_TITLE_WIDTH = 64;
 const MAX_TITLE_LINE_COUNT = 4;
 /** A title is drawn where this fraction of its line fits, which covers the letters but not the leading. */
 const MIN_LINE_FRACTION = 0.75;
-
-function getCharacterEms(character: string): number {
-  if (" .,:·'’\u00A0\u202Fijlt".includes(character)) return 0.33;
-  if ('mwMW₩'.includes(character) || character > '\u2E7F') return 1;
-  if (character >= 'a' && character <= 'z') return 0.6;
-  return character >= 'A' && character <= 'Z' ? 0.75 : 0.66;
-}
-
-/** Measuring text is asynchronous, so this estimates the width of semibold Inter, erring on the wide side. */
-export function estimateTextWidth(text: string, fontSize: number): number {
-  let emCount = 0;
-  for (const character of text) emCount += getCharacterEms(character);
-  return emCount * fontSize;
-}
 
 function fitContent(input: BlockContentInput, { timeText, chipText }: BlockDetails): BlockContent | null {
   const { width, height, title, titleMetrics, detailMetrics } = input;

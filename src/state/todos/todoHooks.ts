@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 
@@ -33,8 +34,9 @@ export function useChildTodos(todoId: string): readonly Todo[] {
   );
 }
 
+/** Follows a check in a background render, so that the checked row paints first. */
 export function useDayTodos(date: LocalDate): DayTodos {
-  const todos = useTodos();
+  const todos = useDeferredValue(useTodos());
   const today = useToday();
   return getDayTodos(todos, date, today);
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { Banner } from '@/components/ui/Banner';
+import { DeferredMount } from '@/components/ui/DeferredMount';
 import { NotificationBanner } from '@/components/ui/NotificationBanner';
 import { EditorHeader } from '@/components/ui/ScreenHeader';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
@@ -63,29 +64,31 @@ export function EventEditor({ source, isMissing = false }: EventEditorProps): Re
       {!calendar && <TargetBanner />}
       <TitleField control={control} autoFocus={source.initialValues.title === ''} />
       <TimingFields control={control} role={role} isAllDayLocked={details?.event.isRecurring ?? false} />
-      <ListGroup>
-        <CalendarField
-          control={control}
-          calendar={calendar}
-          onLockedPress={createLockHandler(
-            'This event stays in its calendar',
-            details && getCalendarLock(details),
-          )}
-        />
-        <RepeatFields
-          control={control}
-          onLockedPress={createLockHandler('This event has a custom repeat', getRepeatLock(source))}
-        />
-        {!isRecord && <RemindersField control={control} otherAlarmCount={details?.otherAlarmCount ?? 0} />}
-        <LocationField control={control} />
-      </ListGroup>
-      {hasReminders && !isRecord && (
-        <NotificationBanner message="Reminders are still saved on the event, and your calendar app can show them." />
-      )}
-      <SectionTitle title="Color" />
-      <ColorField control={control} calendarColor={calendar?.color} />
-      <SectionTitle title="Notes" />
-      <NotesField control={control} isHtml={isHtml(source.originalNotes)} />
+      <DeferredMount>
+        <ListGroup>
+          <CalendarField
+            control={control}
+            calendar={calendar}
+            onLockedPress={createLockHandler(
+              'This event stays in its calendar',
+              details && getCalendarLock(details),
+            )}
+          />
+          <RepeatFields
+            control={control}
+            onLockedPress={createLockHandler('This event has a custom repeat', getRepeatLock(source))}
+          />
+          {!isRecord && <RemindersField control={control} otherAlarmCount={details?.otherAlarmCount ?? 0} />}
+          <LocationField control={control} />
+        </ListGroup>
+        {hasReminders && !isRecord && (
+          <NotificationBanner message="Reminders are still saved on the event, and your calendar app can show them." />
+        )}
+        <SectionTitle title="Color" />
+        <ColorField control={control} calendarColor={calendar?.color} />
+        <SectionTitle title="Notes" />
+        <NotesField control={control} isHtml={isHtml(source.originalNotes)} />
+      </DeferredMount>
       {scopeSheet}
       {discardSheet}
     </ScreenLayout>

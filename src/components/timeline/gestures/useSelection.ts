@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 
+import { READ_ONLY_MESSAGE } from '@/components/events/writeMessages';
 import type { TimedTiming } from '@/domain/calendarEvent';
 import { addDays, type LocalDate } from '@/domain/localDate';
 import type { Span, TimelinePoint } from '@/domain/timeline/dragSpan';
@@ -87,7 +88,7 @@ export function useSelection(findEvent: EventFinder): SelectionHandlers {
 
   function holdEvent({ eventKey, isWritable, rect, span }: HitArea): void {
     const event = findEvent(eventKey);
-    if (!isWritable) showToast('This calendar is read-only');
+    if (!isWritable) showToast(READ_ONLY_MESSAGE);
     if (event && isWritable) select({ event, source: { pageFirstDate: firstDate, rect }, span });
   }
 

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm, useFormState, type FieldErrors } from 'react-hook-form';
 
+import { DeferredMount } from '@/components/ui/DeferredMount';
 import { EditorHeader } from '@/components/ui/ScreenHeader';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { ListGroup } from '@/components/ui/Surface';
@@ -63,23 +64,25 @@ export function TodoForm({ todo, defaultValues, date }: TodoFormProps): ReactNod
   return (
     <ScreenLayout header={<EditorHeader title={todo ? 'Edit todo' : 'New todo'} onSave={saveForm} />}>
       <TextFields control={control} isNew={!todo} onSubmit={saveForm} />
-      {todo && todo.recurrencePeriods.length > 0 && <HabitHistory todo={todo} />}
-      <PriorityField control={control} />
-      <TimingFields control={control} todo={todo} />
-      <ListGroup>
-        <FoldersField control={control} />
-        <ParentField control={control} todoId={todoId} />
-      </ListGroup>
-      {todo && <ChildTodos todoId={todo.id} date={date} />}
-      {todo && (
-        <EditorActions
-          todo={todo}
-          date={date}
-          getText={getValues}
-          onStopRepeating={() => submitForm((values) => saveValues(values) && stopRepeating(todo.id))}
-          onDelete={() => closeAfter(() => deleteTodo(todo.id))}
-        />
-      )}
+      <DeferredMount>
+        {todo && todo.recurrencePeriods.length > 0 && <HabitHistory todo={todo} />}
+        <PriorityField control={control} />
+        <TimingFields control={control} todo={todo} />
+        <ListGroup>
+          <FoldersField control={control} />
+          <ParentField control={control} todoId={todoId} />
+        </ListGroup>
+        {todo && <ChildTodos todoId={todo.id} date={date} />}
+        {todo && (
+          <EditorActions
+            todo={todo}
+            date={date}
+            getText={getValues}
+            onStopRepeating={() => submitForm((values) => saveValues(values) && stopRepeating(todo.id))}
+            onDelete={() => closeAfter(() => deleteTodo(todo.id))}
+          />
+        )}
+      </DeferredMount>
       {discardSheet}
     </ScreenLayout>
   );

@@ -37,9 +37,11 @@ export function toCalendarEvents(
   calendarId: string,
   allDayZone: AllDayZone,
 ): CalendarEvent[] {
-  return events
-    .filter((event) => !isCanceled(event))
-    .map((event) => toCalendarEvent(event, calendarId, allDayZone));
+  const calendarEvents: CalendarEvent[] = [];
+  for (const event of events) {
+    if (!isCanceled(event)) calendarEvents.push(toCalendarEvent(event, calendarId, allDayZone));
+  }
+  return calendarEvents;
 }
 
 /** Android lists no events of a calendar that is hidden or not synced. iOS has neither flag. */

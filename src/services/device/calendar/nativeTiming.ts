@@ -15,15 +15,12 @@ import type { NativeDate, NativeEventData } from './calendarProvider';
 /** iOS stores an all-day event at midnights of the device zone, Android at UTC midnights. */
 export type AllDayZone = 'device' | 'utc';
 
-const LAST_ASCII_CODE_POINT = 0x7f;
-
 /** Android formats dates with the digits of the device locale. */
 export function parseInstantMs(date: NativeDate): number {
   if (typeof date !== 'string') {
     return date.getTime();
   }
-  const isAscii = date.charCodeAt(0) <= LAST_ASCII_CODE_POINT;
-  return Date.parse(isAscii ? date : normalizeNumberText(date));
+  return Date.parse(date) || Date.parse(normalizeNumberText(date));
 }
 
 /** The only text form that the native parsers of both platforms accept. */
