@@ -10,6 +10,7 @@ import type { Services } from '@/services/services';
 import { browserFileSharing } from './preview/browserFileSharing';
 import { createPreviewStandIns } from './preview/createPreviewStandIns';
 import { applyFontScale } from './preview/fontScale';
+import { suppressClickAfterDrag } from './preview/mouseDrags';
 import { PhoneFrame } from './preview/PhoneFrame';
 import { readPreviewOptions } from './preview/previewOptions';
 import { PreviewPanel } from './preview/PreviewPanel';
@@ -21,6 +22,7 @@ Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
 Object.assign(HTMLInputElement.prototype, { getNativeScrollRef: () => document.body });
 
 arbitrateTimelineTouches();
+suppressClickAfterDrag();
 
 async function startPreview(): Promise<{ standIns: StandIns; services: Services }> {
   const options = readPreviewOptions();
