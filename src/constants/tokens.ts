@@ -13,6 +13,7 @@ export const MIN_TARGET_SIZE = 44;
 export const BORDER_WIDTH = 1;
 export const DISABLED_OPACITY = 0.4;
 export const MOTION_DURATION_MS = 200;
+export const DOUBLE_TAP_TIMEOUT_MS = 350;
 export const FLOATING_SHADOW = '0 4px 14px rgba(0, 0, 0, 0.22)';
 
 /** Text inside a grid grows with the system font scale up to this factor. */

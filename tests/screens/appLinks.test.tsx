@@ -55,7 +55,7 @@ test('a link that arrives before onboarding is followed after it', async () => {
   await launchWithLink(DATE_LINK, { scenario: 'first-launch' });
 
   await press('Get started');
-  await press('Skip for now');
+  await press('Continue');
   await press('Continue');
 
   expect(screen.getByText(LINKED_DATE_TITLE)).toBeOnTheScreen();

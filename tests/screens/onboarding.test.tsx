@@ -3,7 +3,7 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { buildStoredEvent } from '../support/buildEvents';
 import { press, typeText } from '../support/interactions';
-import { renderApp, restartApp, returnToForeground } from '../support/renderApp';
+import { advanceTime, renderApp, restartApp, returnToForeground } from '../support/renderApp';
 
 async function openValueStep(options = {}) {
   const standIns = await renderApp({
@@ -57,10 +57,19 @@ describe('the hourly value step', () => {
     await openValueStep();
     await typeText('Hourly value', '20');
 
+    await advanceTime(1000);
     await press('Skip for now');
     await press('Continue');
 
     expect(screen.getByRole('button', { name: 'Workshop, 12:00 – 1:30 PM' })).toBeOnTheScreen();
+  });
+
+  test('is not skipped by a double tap on Get started', async () => {
+    await openValueStep();
+
+    await press('Skip for now');
+
+    expect(screen.getByLabelText('Hourly value')).toBeOnTheScreen();
   });
 
   test('keeps the typed value when the user goes back and returns', async () => {

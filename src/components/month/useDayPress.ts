@@ -1,9 +1,8 @@
 import { useEffect, useRef } from 'react';
 
+import { DOUBLE_TAP_TIMEOUT_MS } from '@/constants/tokens';
 import type { LocalDate } from '@/domain/localDate';
 import { useCalendarViewActions } from '@/state/calendarView';
-
-const DOUBLE_TAP_TIMEOUT_MS = 350;
 
 /** Returns a press handler that selects a date at once, and opens its day view on a second press soon after. */
 export function useDayPress(): (date: LocalDate) => void {

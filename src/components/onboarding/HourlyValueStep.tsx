@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 
 import { CurrencyButton } from '@/components/settings/CurrencyButton';
 import { HourlyValueField } from '@/components/settings/HourlyValueField';
@@ -6,7 +6,7 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Surface } from '@/components/ui/Surface';
 import { createThemedStyles } from '@/components/ui/theme';
-import { spacing } from '@/constants/tokens';
+import { DOUBLE_TAP_TIMEOUT_MS, spacing } from '@/constants/tokens';
 import { getDisplayedRate } from '@/domain/cost';
 import { parseHourlyValue } from '@/domain/hourlyValue';
 import { useLocale } from '@/state/clock';
@@ -30,12 +30,19 @@ export function HourlyValueStep({ text, onChangeText, onBack, onContinue }: Hour
   const error = 'error' in result ? result.error : undefined;
   const hourlyValueHundredths = 'error' in result ? 0 : result.hourlyValueHundredths;
 
+  // Skip appears where Get started was, and must not take the second half of a double tap.
+  const canSkipRef = useRef(false);
+  useEffect(() => {
+    const timeoutId = setTimeout(() => (canSkipRef.current = true), DOUBLE_TAP_TIMEOUT_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
+
   function saveValue(): void {
     if (updateSettings({ hourlyValueHundredths })) onContinue();
   }
 
   function skipValue(): void {
-    if (!updateSettings({ hourlyValueHundredths: 0 })) return;
+    if (!canSkipRef.current || !updateSettings({ hourlyValueHundredths: 0 })) return;
     onChangeText('');
     onContinue();
   }
