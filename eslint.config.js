@@ -115,5 +115,7 @@ module.exports = defineConfig([
     files: ['*.js', '{dev,plugins,scripts,benchmarks,tests}/**/*.{js,mjs}'],
     languageOptions: { globals: globals.node },
   },
+  // The peer library is installed only by the benchmark command.
+  { files: ['benchmarks/layout/**'], rules: { 'import/no-unresolved': 'off' } },
   { files: ['tests/**'], languageOptions: { globals: { ...globals.jest, setTimeZone: 'readonly' } } },
 ]);

@@ -57,7 +57,10 @@ export function PreviewPanel({ standIns }: { standIns: StandIns }): ReactNode {
         <input
           type="datetime-local"
           defaultValue={parameters.get('now')?.slice(0, 16)}
-          onBlur={(event) => setQueryParameter('now', event.target.value)}
+          onBlur={({ target }) =>
+            target.value !== target.defaultValue && setQueryParameter('now', target.value)
+          }
+          onKeyDown={(event) => event.key === 'Enter' && event.currentTarget.blur()}
         />
       </label>
       <button onClick={() => setCalendarAccess(true)}>Grant calendar access</button>
