@@ -20,7 +20,7 @@ import { addPeriods, SCOPE_LABELS } from '@/domain/goalTheme';
 import { getInsightPeriod, INSIGHT_SCOPES, type InsightScope } from '@/domain/insights/period';
 import { isDateInRange } from '@/domain/localDate';
 import { useCalendarAccess } from '@/state/calendarAccess';
-import { useSelectedDate } from '@/state/calendarView';
+import { usePageDate } from '@/state/calendarView';
 import { useToday } from '@/state/clock';
 import { useHabitCompletion } from '@/state/insights/habitCompletion';
 import { usePeriodInsights } from '@/state/insights/periodInsights';
@@ -31,9 +31,9 @@ const SCOPE_OPTIONS = INSIGHT_SCOPES.map((scope) => ({ value: scope, label: SCOP
 export function InsightsScreen(): ReactNode {
   const today = useToday();
   const calendarView = useSetting('lastView');
-  const selectedDate = useSelectedDate();
+  const pageDate = usePageDate();
   const [scope, setScope] = useState<InsightScope>(calendarView === 'month' ? 'month' : 'week');
-  const [date, setDate] = useState(selectedDate);
+  const [date, setDate] = useState(pageDate);
 
   const period = getInsightPeriod(scope, date, useSetting('firstWeekday'));
   const access = useCalendarAccess();

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { addPages, getCalendarPage, type CalendarPage, type PageOptions } from '@/domain/calendarPage';
 import { isDateInRange, type LocalDate } from '@/domain/localDate';
 import type { CalendarView } from '@/domain/settings';
+import { getMinuteOfDay } from '@/domain/time';
 
 import { defineStore, useAppContext, type AppContextValue } from './appContext';
 import { getClockStore } from './clock';
@@ -16,16 +17,24 @@ interface CalendarViewActions {
   goToToday: () => void;
   /** Selects a date of the visible page without moving the page. */
   selectDate: (date: LocalDate) => void;
+  /** Scrolls the timeline to `minuteOfDay`, unless that is in view. */
+  revealMinute: (minuteOfDay: number) => void;
   turnPage: (pageCount: number) => void;
   setView: (view: CalendarView) => void;
+}
+
+export interface ScrollRequest {
+  minuteOfDay: number;
+  /** False leaves a timeline that already shows `minuteOfDay` as it is. */
+  isForced: boolean;
 }
 
 interface CalendarViewState {
   selectedDate: LocalDate;
   /** The date from which the visible page is derived; see `getCalendarPage`. */
   anchorDate: LocalDate;
-  /** Increases whenever the timeline is asked to scroll to the current time. */
-  todayRequestCount: number;
+  /** The latest request to scroll the timeline. Each request is a new object. */
+  scrollRequest: ScrollRequest | null;
   actions: CalendarViewActions;
 }
 
@@ -40,24 +49,32 @@ export const getCalendarViewStore = defineStore<CalendarViewState>((context, set
 
   function goToDate(date: LocalDate, view?: CalendarView): void {
     set({ selectedDate: date, anchorDate: date });
-    if (view) settingsStore.getState().updateSettings({ lastView: view });
+    if (view) settingsStore.getState().setLastView(view);
+  }
+
+  function goToToday(): void {
+    const { today, nowMs } = clockStore.getState();
+    goToDate(today);
+    set({ scrollRequest: { minuteOfDay: getMinuteOfDay(nowMs), isForced: true } });
   }
 
   // A calendar that shows today keeps showing today after midnight.
   clockStore.subscribe(({ today }, previous) => {
-    if (today !== previous.today && get().selectedDate === previous.today) goToDate(today);
+    if (today !== previous.today && get().selectedDate === previous.today) goToToday();
+  });
+  // Another first weekday can move the selected date to another week.
+  settingsStore.subscribe(({ settings }, previous) => {
+    if (settings.firstWeekday !== previous.settings.firstWeekday) goToDate(get().selectedDate);
   });
 
   return {
     selectedDate: clockStore.getState().today,
     anchorDate: clockStore.getState().today,
-    todayRequestCount: 0,
+    scrollRequest: null,
     actions: {
       goToDate,
-      goToToday: () => {
-        goToDate(clockStore.getState().today);
-        set({ todayRequestCount: get().todayRequestCount + 1 });
-      },
+      goToToday,
+      revealMinute: (minuteOfDay) => set({ scrollRequest: { minuteOfDay, isForced: false } }),
       selectDate: (date) => set({ selectedDate: date }),
       turnPage: (pageCount) => {
         const options = getPageOptions(context);
@@ -106,4 +123,11 @@ export function getCurrentPage(context: AppContextValue): CalendarPage {
 
 export function useCurrentPage(): CalendarPage {
   return getCalendarPage(useAnchorDate(), usePageOptions());
+}
+
+/** Returns the date that names the page: the selected one, unless that is a neighboring month's. */
+export function usePageDate(): LocalDate {
+  const selectedDate = useSelectedDate();
+  const { totalRange } = useCurrentPage();
+  return isDateInRange(selectedDate, totalRange) ? selectedDate : totalRange.firstDate;
 }

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
 import { loadSettings, saveSettings } from '@/database/settingsRepository';
-import type { Settings } from '@/domain/settings';
+import type { CalendarView, Settings } from '@/domain/settings';
 
 import { defineStore, useAppContext } from './appContext';
 import { runDatabaseWrite } from './databaseWrite';
@@ -10,6 +10,8 @@ interface SettingsState {
   settings: Settings;
   /** Returns false, after showing a toast, when the write fails. */
   updateSettings: (changes: Partial<Settings>) => boolean;
+  /** Changes the view even when the write fails, so that the calendar stays usable on a full disk. */
+  setLastView: (view: CalendarView) => void;
   reload: () => void;
 }
 
@@ -22,6 +24,14 @@ export const getSettingsStore = defineStore<SettingsState>((context, set, get) =
         saveSettings(database, changes);
         set({ settings: { ...get().settings, ...changes } });
       }),
+    setLastView: (lastView) => {
+      set({ settings: { ...get().settings, lastView } });
+      runDatabaseWrite(
+        context,
+        () => saveSettings(database, { lastView }),
+        'Couldn’t remember this view for next time.',
+      );
+    },
     reload: () => set({ settings: loadSettings(database, services.getLocale()) }),
   };
 });

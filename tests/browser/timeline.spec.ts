@@ -186,3 +186,32 @@ test('a plain drag scrolls the timeline and moves no event', async ({ page }) =>
   expect((await getSlotPoint(page, { hour: 9.5 })).y).toBeGreaterThan(from.y + 100);
   await expectStoredTimes(page, '2027-01-13 09:00', '2027-01-13 10:00');
 });
+
+test('the title of a long event stays in view when its start is not', async ({ page }) => {
+  await openPreview(page, {
+    events: [{ title: 'Retreat', start: '2027-01-12T18:00', end: '2027-01-14T15:00' }],
+  });
+
+  await expect(page.getByTestId('timeline-day-2027-01-13').getByText('Retreat')).toBeInViewport();
+});
+
+test('the timeline scrolls to an event that is saved out of view', async ({ page }) => {
+  await openPreview(page);
+  await page.getByRole('button', { name: 'New event' }).tap();
+  await page.getByLabel('Title').fill('Concert');
+  await page.getByRole('button', { name: /^Start time/ }).tap();
+  await page.getByLabel('Time', { exact: true }).fill('21:00');
+  await page.getByRole('button', { name: 'Done' }).tap();
+
+  await page.getByRole('button', { name: 'Save' }).tap();
+
+  await expect(page.getByRole('button', { name: /^Concert/ })).toBeInViewport();
+});
+
+test('the next morning opens at the current time', async ({ page }) => {
+  await openPreview(page, { now: '2027-01-13T22:30' });
+
+  await page.evaluate(() => window.standIns.clock.setNow(Date.parse('2027-01-14T07:00')));
+
+  await expect(page.getByText('7 AM', { exact: true })).toBeInViewport();
+});

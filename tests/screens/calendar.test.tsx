@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { buildStoredAllDayEvent, buildStoredEvent } from '../support/buildEvents';
-import { confirmPicker, press } from '../support/interactions';
+import { confirmPicker, press, typeText } from '../support/interactions';
 import { advanceTime, renderApp, restartApp, returnToForeground } from '../support/renderApp';
 import { getBlock, getBlockStyle, swipePage } from '../support/timeline';
 
@@ -58,6 +58,48 @@ describe('pages', () => {
     expect(screen.getByRole('radio', { name: 'Week' })).toBeChecked();
   });
 
+  test('the title names the month on the page while a neighboring month’s day is selected', async () => {
+    await renderCalendar({ settings: { lastView: 'month' } });
+
+    await press(/Dec 28/);
+
+    expect(screen.getByText('January 2027')).toBeOnTheScreen();
+  });
+
+  test('another first weekday keeps the selected day in a one-week month', async () => {
+    await renderCalendar({ settings: { lastView: 'month', monthWeeks: 1 } });
+    await press(/Jan 17/);
+
+    await press('Settings', 'tab');
+    await press(/^Date and time/);
+    await press('Sunday', 'radio');
+    await press('Back');
+    await press('Calendar', 'tab');
+
+    expect(screen.getByRole('button', { name: 'Sunday, Jan 17' })).toBeSelected();
+  });
+
+  test('the view changes even when the database rejects writes', async () => {
+    const { inMemoryDatabase } = await renderCalendar();
+    inMemoryDatabase.shouldFailWrites = true;
+
+    await press('Week', 'radio');
+
+    expect(screen.getByRole('radio', { name: 'Week' })).toBeChecked();
+  });
+
+  test('the month view selects the day on which a new event is saved', async () => {
+    await renderCalendar({ settings: { lastView: 'month' } });
+    await press('New event');
+    await typeText('Title', 'Dentist');
+    await press(/^Start date/);
+    await confirmPicker('Date', '2027-01-21');
+
+    await press('Save');
+
+    expect(screen.getByRole('button', { name: /^Thursday, Jan 21, 1 event/ })).toBeSelected();
+  });
+
   test('a month page turned from a neighboring month’s day selects a day that it shows', async () => {
     await renderCalendar({ settings: { lastView: 'month' } });
     await press(/Dec 28/);
@@ -86,6 +128,20 @@ describe('blocks', () => {
     await renderCalendar(overnightWeek);
 
     expect(screen.getByRole('button', { name: 'Monday, Apr 5, $120' })).toBeOnTheScreen();
+  });
+
+  test('a block of several days names its dates', async () => {
+    await renderCalendar({
+      events: [{ title: 'Retreat', start: '2027-01-12T18:00', end: '2027-01-14T15:00' }],
+    });
+
+    expect(screen.getByLabelText('Retreat, Jan 12, 6:00 PM – Jan 14, 3:00 PM, $1,800.00')).toBeOnTheScreen();
+  });
+
+  test('without calendar access, the day does not claim that nothing is planned', async () => {
+    await renderCalendar({ calendar: { permission: 'denied' } });
+
+    expect(screen.getByLabelText('Planned, –')).toBeOnTheScreen();
   });
 
   test('a 30-minute event shows its full chip in day view', async () => {

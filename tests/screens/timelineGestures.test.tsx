@@ -139,6 +139,14 @@ describe('moving', () => {
     expect(screen.queryByText('Undo')).toBeNull();
   });
 
+  test('holding an event leaves the hint, so that the grid does not move under the handles', async () => {
+    const { timeline } = await renderTimeline({ settings: { hasDismissedGestureHint: false } });
+
+    await (await timeline.hold({ hour: 9.5 })).release();
+
+    expect(screen.getByText('Hold, then drag')).toBeOnTheScreen();
+  });
+
   test('a canceled drag saves nothing', async () => {
     const { timeline, getStoredTiming } = await renderTimeline();
 

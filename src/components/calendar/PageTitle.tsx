@@ -8,7 +8,7 @@ import { PressTarget } from '@/components/ui/PressTarget';
 import { spacing, textVariants } from '@/constants/tokens';
 import { formatMonth, formatMonthAndYear, formatShortMonth } from '@/domain/dateFormat';
 import { getDateParts } from '@/domain/localDate';
-import { useCalendarViewActions, useSelectedDate, useRenderedView } from '@/state/calendarView';
+import { useCalendarViewActions, usePageDate, useRenderedView } from '@/state/calendarView';
 import { useToday } from '@/state/clock';
 import { useFormatters } from '@/state/display';
 
@@ -17,15 +17,15 @@ export function PageTitle({ isNarrow }: { isNarrow: boolean }): ReactNode {
   const { formatWeekdayDate, formatDate } = useFormatters();
   const { goToDate } = useCalendarViewActions();
   const view = useRenderedView();
-  const selectedDate = useSelectedDate();
-  const { year } = getDateParts(selectedDate);
+  const pageDate = usePageDate();
+  const { year } = getDateParts(pageDate);
   const isCurrentYear = year === getDateParts(useToday()).year;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   function formatTitle(): string {
-    if (view === 'day') return isCurrentYear ? formatWeekdayDate(selectedDate) : formatDate(selectedDate);
-    if (view !== 'month' && isCurrentYear) return formatMonth(selectedDate);
-    return isNarrow ? `${formatShortMonth(selectedDate)} ${year}` : formatMonthAndYear(selectedDate);
+    if (view === 'day') return isCurrentYear ? formatWeekdayDate(pageDate) : formatDate(pageDate);
+    if (view !== 'month' && isCurrentYear) return formatMonth(pageDate);
+    return isNarrow ? `${formatShortMonth(pageDate)} ${year}` : formatMonthAndYear(pageDate);
   }
 
   const title = formatTitle();
@@ -52,7 +52,7 @@ export function PageTitle({ isNarrow }: { isNarrow: boolean }): ReactNode {
       {isPickerOpen && (
         <DateSheet
           title="Go to date"
-          value={selectedDate}
+          value={pageDate}
           onChange={goToDate}
           onClose={() => setIsPickerOpen(false)}
         />

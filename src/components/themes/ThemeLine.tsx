@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { PressTarget } from '@/components/ui/PressTarget';
 import { spacing } from '@/constants/tokens';
 import { findViewTheme, SCOPE_LABELS } from '@/domain/goalTheme';
-import { useSelectedDate } from '@/state/calendarView';
+import { usePageDate } from '@/state/calendarView';
 import { useGoalThemeTexts } from '@/state/goalThemes';
 import { useSetting } from '@/state/settings';
 
@@ -18,7 +18,7 @@ export function ThemeLine(): ReactNode {
   const navigation = useNavigation();
   const view = useSetting('lastView');
   const firstWeekday = useSetting('firstWeekday');
-  const date = useSelectedDate();
+  const date = usePageDate();
   const theme = findViewTheme(useGoalThemeTexts(), { view, date, firstWeekday });
   if (!theme) return null;
 

@@ -13,17 +13,17 @@ import {
 import { CostChip } from './CostChip';
 import { useTimelineContext } from './timelineContext';
 
-interface BlockTextProps {
+export interface BlockTextProps {
   title: string;
   detailOptions: BlockDetails[];
   color: string;
-  /** The room inside the block's borders, in points. */
+  /** The size inside the block's borders, in points. */
   width: number;
   height: number;
 }
 
 /** A narrower block uses the smallest text and padding, whatever the density. */
-const MIN_ROOMY_WIDTH = 72;
+const MIN_WIDE_WIDTH = 72;
 
 function getTextMetrics(variant: TextVariant, fontScale: number): TextMetrics {
   const { fontSize, lineHeight } = textVariants[variant];
@@ -34,12 +34,12 @@ function getTextMetrics(variant: TextVariant, fontScale: number): TextMetrics {
 export function BlockText({ title, detailOptions, color, width, height }: BlockTextProps): ReactNode {
   const { density, geometry } = useTimelineContext();
   const { fontScale } = geometry;
-  const isRoomy = width >= MIN_ROOMY_WIDTH;
-  const fitsDensityText = isRoomy && height >= getTextMetrics(density.blockTitleText, fontScale).lineHeight;
+  const isWide = width >= MIN_WIDE_WIDTH;
+  const fitsDensityText = isWide && height >= getTextMetrics(density.blockTitleText, fontScale).lineHeight;
   const titleVariant = fitsDensityText ? density.blockTitleText : 'caption';
   const titleMetrics = getTextMetrics(titleVariant, fontScale);
-  const paddingLeft = isRoomy ? density.blockPadding + spacing.xxs : spacing.xxs;
-  const paddingRight = isRoomy ? density.blockPadding : 0;
+  const paddingLeft = isWide ? density.blockPadding + spacing.xxs : spacing.xxs;
+  const paddingRight = isWide ? density.blockPadding : 0;
   const paddingTop = Math.min(density.blockPadding, Math.max(0, (height - titleMetrics.lineHeight) / 2));
 
   const { titleLineCount, timeText, chipText, isChipInline } = planBlockContent({

@@ -5,6 +5,7 @@ import { useTodoDates } from '@/components/calendarTodos/useTodoDates';
 import { createThemedStyles } from '@/components/ui/theme';
 import { BORDER_WIDTH, spacing } from '@/constants/tokens';
 import { calculateTotals } from '@/domain/totals';
+import { useCalendarAccess } from '@/state/calendarAccess';
 import { useCurrentPage } from '@/state/calendarView';
 import { useVisibleEvents } from '@/state/visibleEvents';
 
@@ -19,13 +20,14 @@ export function DayHeader(): ReactNode {
   const { geometry, rate } = useTimelineContext();
   const range = useCurrentPage().visibleRange;
   const date = range.firstDate;
-  const { events } = useVisibleEvents(range);
+  const { events, isLoading, isError } = useVisibleEvents(range);
+  const hasAccess = useCalendarAccess().permission === 'granted';
   const allDayEvents = filterAllDayEvents(events, date);
   const hasTodos = useTodoDates([date]).length > 0;
   const { planned, tracked } = calculateTotals(events, range, rate);
   return (
     <View style={styles.header}>
-      <DaySummary planned={planned} tracked={tracked} />
+      <DaySummary planned={planned} tracked={tracked} isKnown={hasAccess && !isLoading && !isError} />
       {geometry.isVertical && (hasTodos || allDayEvents.length > 0) && (
         <AllDayLine date={date} events={allDayEvents} hasTodos={hasTodos} />
       )}

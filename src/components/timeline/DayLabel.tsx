@@ -39,9 +39,9 @@ export function DayLabel({ date, planned, width }: DayLabelProps): ReactNode {
   const durationText = formatShortDuration(planned.minutes);
   const totalText = costText ?? durationText;
   // An amount is never cut: one that is too wide even in the smallest text gives way to the hours.
-  const fitsIn = (variant: 'caption' | 'grid'): boolean =>
+  const fitsTextVariant = (variant: 'caption' | 'grid'): boolean =>
     estimateTextWidth(totalText, textVariants[variant].fontSize * geometry.fontScale) <= width;
-  const isTotalShown = fitsIn('grid');
+  const isTotalShown = fitsTextVariant('grid');
 
   return (
     <PressTarget
@@ -55,7 +55,7 @@ export function DayLabel({ date, planned, width }: DayLabelProps): ReactNode {
       <DayNumber date={date} isHighlighted={isHighlighted} isSmall={isShortRow} />
       {!isShortRow && (
         <AppText
-          variant={fitsIn('caption') ? 'caption' : 'grid'}
+          variant={fitsTextVariant('caption') ? 'caption' : 'grid'}
           weight="semibold"
           tone={costText && isTotalShown ? 'cost' : 'mutedText'}
           numberOfLines={1}

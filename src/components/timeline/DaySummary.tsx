@@ -8,6 +8,11 @@ import type { RoleTotals, Total } from '@/domain/totals';
 
 import { useTimelineContext } from './timelineContext';
 
+interface DaySummaryProps extends RoleTotals {
+  /** False while the events load, and when they cannot be read. */
+  isKnown: boolean;
+}
+
 function RoleTotal({ label, text }: { label: string; text: string }): ReactNode {
   return (
     <View accessible aria-label={`${label}, ${text}`} style={styles.total}>
@@ -22,16 +27,14 @@ function RoleTotal({ label, text }: { label: string; text: string }): ReactNode 
 }
 
 /** The planned and tracked totals above the day view. */
-export function DaySummary({ planned, tracked }: RoleTotals): ReactNode {
+export function DaySummary({ planned, tracked, isKnown }: DaySummaryProps): ReactNode {
   const { formatters, rate } = useTimelineContext();
+  const emptyText = isKnown ? 'Nothing yet' : '–';
   const formatTracked = ({ minutes, cost }: Total): string =>
     [formatShortDuration(minutes), ...(rate ? [formatters.formatShortMoney(cost)] : [])].join(' · ');
   return (
     <View style={styles.summary}>
-      <RoleTotal
-        label="Planned"
-        text={planned.minutes > 0 ? formatDuration(planned.minutes) : 'Nothing yet'}
-      />
+      <RoleTotal label="Planned" text={planned.minutes > 0 ? formatDuration(planned.minutes) : emptyText} />
       {tracked.minutes > 0 && <RoleTotal label="Tracked" text={formatTracked(tracked)} />}
     </View>
   );

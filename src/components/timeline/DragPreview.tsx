@@ -21,7 +21,7 @@ import { useTimelineContext } from './timelineContext';
 type GestureProps = Omit<GrabOptions, 'mode'>;
 
 function PreviewText({ selection, color }: { selection: Selection; color: string }): ReactNode {
-  const { shortTimeText, durationText, costText, fitsInPreview } = getSelectionLabels(
+  const { shortTimeText, durationText, costText, fitsInPreview, hasLargeFigure } = getSelectionLabels(
     selection,
     useTimelineContext(),
   );
@@ -37,7 +37,13 @@ function PreviewText({ selection, color }: { selection: Selection; color: string
   return (
     <>
       {renderCaption(shortTimeText)}
-      <AppText variant="heading" weight="bold" color={color} numberOfLines={1} isScaleCapped>
+      <AppText
+        variant={hasLargeFigure ? 'heading' : 'label'}
+        weight="bold"
+        color={color}
+        numberOfLines={1}
+        isScaleCapped
+      >
         {costText ?? durationText}
       </AppText>
       {renderCaption(title ?? (costText ? durationText : undefined))}
@@ -71,7 +77,7 @@ function SelectionPreview({
   return (
     <>
       {source?.pageFirstDate === firstDate && (
-        <View style={[styles.veil, getRectStyle(source.rect, isVertical)]} />
+        <View style={[styles.dimOverlay, getRectStyle(source.rect, isVertical)]} />
       )}
       <Animated.View
         testID="drag-preview"
@@ -91,14 +97,14 @@ function SelectionPreview({
   );
 }
 
-/** The draft or the lifted event. A veil dims the event's own block, which therefore need not render. */
+/** The draft or the lifted event. An overlay dims the event's own block, which therefore need not render. */
 export function DragPreview({ store, ...gestureProps }: GestureProps & { store: SelectionStore }): ReactNode {
   const { selection } = useStore(store);
   return selection && <SelectionPreview selection={selection} {...gestureProps} />;
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  veil: { position: 'absolute', backgroundColor: colors.surface, opacity: 0.6, pointerEvents: 'none' },
+  dimOverlay: { position: 'absolute', backgroundColor: colors.surface, opacity: 0.6, pointerEvents: 'none' },
   preview: { position: 'absolute', borderRadius: radii.sm, boxShadow: FLOATING_SHADOW },
-  body: { flex: 1, paddingLeft: PREVIEW_PADDING, paddingTop: spacing.xs, overflow: 'hidden' },
+  body: { flex: 1, paddingLeft: PREVIEW_PADDING, paddingTop: spacing.xxs, overflow: 'hidden' },
 }));

@@ -13,6 +13,7 @@ import { getBlockLabels } from './blockLabels';
 import { BlockText } from './BlockText';
 import { getRectStyle, toScreenSize } from './geometry';
 import { HatchPattern } from './HatchPattern';
+import { StickyBlockText } from './StickyBlockText';
 import { useTimelineContext } from './timelineContext';
 
 interface EventBlockProps extends PositionedBlock {
@@ -23,6 +24,9 @@ const STRIPE_WIDTH = 3;
 const GAP = 1;
 /** A smaller block has small corners and no text. */
 const MIN_TEXT_SIZE = 18;
+/** A thinner lane is all color, since the gaps would leave nothing of its block. */
+const MIN_GAPPED_LANE_SIZE = 5;
+const MIN_STICKY_TEXT_MINUTES = 180;
 
 export const EventBlock = memo(function EventBlock({ onCrowdedPress, ...block }: EventBlockProps): ReactNode {
   const { event, startMinute, endMinute, crossSize } = block;
@@ -39,6 +43,21 @@ export const EventBlock = memo(function EventBlock({ onCrowdedPress, ...block }:
     if (timing) void rescheduleEvent(event, timing);
   }
 
+  function renderText(): ReactNode {
+    const textProps = {
+      title: event.displayTitle,
+      detailOptions: labels.detailOptions,
+      color: onTint,
+      width: width - 2 * GAP - STRIPE_WIDTH,
+      height: height - GAP - (isRecord ? 2 * BORDER_WIDTH : 0),
+    };
+    return endMinute - startMinute >= MIN_STICKY_TEXT_MINUTES ? (
+      <StickyBlockText {...textProps} startMinute={startMinute} endMinute={endMinute} />
+    ) : (
+      <BlockText {...textProps} />
+    );
+  }
+
   return (
     <PressTarget
       label={labels.accessibilityLabel}
@@ -47,25 +66,21 @@ export const EventBlock = memo(function EventBlock({ onCrowdedPress, ...block }:
       onPress={() => (block.isCrowded ? onCrowdedPress(block) : openEvent(event))}
       style={[styles.slot, getRectStyle(block, geometry.isVertical)]}
     >
-      <View
-        style={[
-          styles.block,
-          Math.min(width, height) < 2 * MIN_TEXT_SIZE && styles.smallBlock,
-          isRecord ? styles.record : styles.planned,
-          { borderColor: solid, backgroundColor: isRecord ? colors.surface : tint },
-        ]}
-      >
-        {isRecord && <HatchPattern color={tint} />}
-        {width >= MIN_TEXT_SIZE && (
-          <BlockText
-            title={event.displayTitle}
-            detailOptions={labels.detailOptions}
-            color={onTint}
-            width={width - 2 * GAP - STRIPE_WIDTH}
-            height={height - GAP - (isRecord ? 2 * BORDER_WIDTH : 0)}
-          />
-        )}
-      </View>
+      {crossSize < MIN_GAPPED_LANE_SIZE ? (
+        <View style={[StyleSheet.absoluteFill, { backgroundColor: solid }]} />
+      ) : (
+        <View
+          style={[
+            styles.block,
+            Math.min(width, height) < 2 * MIN_TEXT_SIZE && styles.smallBlock,
+            isRecord ? styles.record : styles.planned,
+            { borderColor: solid, backgroundColor: isRecord ? colors.surface : tint },
+          ]}
+        >
+          {isRecord && <HatchPattern color={tint} />}
+          {width >= MIN_TEXT_SIZE && renderText()}
+        </View>
+      )}
     </PressTarget>
   );
 });

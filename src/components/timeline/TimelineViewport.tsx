@@ -17,6 +17,7 @@ import { useSelection } from './gestures/useSelection';
 import { useSlotTapGesture } from './gestures/useSlotTapGesture';
 import { useZoomGesture } from './gestures/useZoomGesture';
 import { HourAxis } from './HourAxis';
+import { TimeAxisContext } from './StickyBlockText';
 import { TimelineActions } from './TimelineActions';
 import { useTimelineContext } from './timelineContext';
 import { TimelinePage } from './TimelinePage';
@@ -76,7 +77,9 @@ export function TimelineViewport({ pager }: { pager: Pager }): ReactNode {
           >
             <Animated.View testID="timeline-content" style={zoomStyle}>
               <HourAxis />
-              <PagerTrack pager={pager} renderPage={renderPage} style={daysStyle} />
+              <TimeAxisContext value={timeAxis}>
+                <PagerTrack pager={pager} renderPage={renderPage} style={daysStyle} />
+              </TimeAxisContext>
               <View style={daysStyle}>
                 <DragPreview
                   session={session}

@@ -15,11 +15,13 @@ interface SelectionLabels {
   costText: string | null;
   /** False when the preview is too small for the labels, which then float above the timeline. */
   fitsInPreview: boolean;
+  hasLargeFigure: boolean;
 }
 
 export const PREVIEW_PADDING = 8;
 
-const MIN_LABEL_HEIGHT = 56;
+const MIN_LABEL_HEIGHT = 54;
+const MIN_LARGE_FIGURE_HEIGHT = 66;
 
 /** Returns the live time, duration and cost of a draft or a lifted event. */
 export function getSelectionLabels(
@@ -49,6 +51,7 @@ export function getSelectionLabels(
     shortTimeText,
     durationText: formatDuration(getElapsedMinutes(timing.startMs, timing.endMs)),
     costText,
+    hasLargeFigure: height >= MIN_LARGE_FIGURE_HEIGHT * geometry.fontScale,
     fitsInPreview:
       height >= MIN_LABEL_HEIGHT * geometry.fontScale &&
       width >= textWidth * geometry.fontScale + 2 * PREVIEW_PADDING,

@@ -15,7 +15,7 @@ import { useStore } from 'zustand';
 import { ADD_BUTTON_CLEARANCE } from '@/components/ui/AddButton';
 import { getMinuteOfDay, HOURS_PER_DAY, MINUTES_PER_HOUR } from '@/domain/time';
 import { useAppContext } from '@/state/appContext';
-import { getCalendarViewStore } from '@/state/calendarView';
+import { getCalendarViewStore, type ScrollRequest } from '@/state/calendarView';
 import { getClockStore } from '@/state/clock';
 
 import { useTimelineContext } from './timelineContext';
@@ -39,12 +39,14 @@ interface TimeAxisBinding {
   handleLayout: (event: LayoutChangeEvent) => void;
 }
 
-/** The room after midnight, which lets the last hour scroll clear of the add button. */
+/** The padding after midnight, which lets the last hour scroll clear of the add button. */
 export const TIME_AXIS_END_PADDING = ADD_BUTTON_CLEARANCE;
 
-/** About how far into the viewport the current time is when the timeline opens. */
-const CURRENT_TIME_INSETS = { vertical: 190, horizontal: 100 };
-/** The room before the first hour line, which shows the whole of its label. */
+/** How much of the viewport must follow a minute for it to count as in view. */
+const MIN_VISIBLE_SIZE = 28;
+/** About how far into the viewport a minute is after a scroll to it. */
+const TARGET_INSETS = { vertical: 190, horizontal: 100 };
+/** The padding before the first hour line, which shows the whole of its label. */
 const FIRST_HOUR_INSETS = { vertical: 16, horizontal: 22 };
 
 export function useTimeAxis(): TimeAxisBinding {
@@ -52,32 +54,38 @@ export function useTimeAxis(): TimeAxisBinding {
   const { geometry, hourSize: storedHourSize } = useTimelineContext();
   const { isVertical } = geometry;
   const dimensions = useWindowDimensions();
-  const todayRequestCount = useStore(getCalendarViewStore(context), (state) => state.todayRequestCount);
+  const scrollRequest = useStore(getCalendarViewStore(context), (state) => state.scrollRequest);
 
-  function getCurrentTimeOffset(): { x: number; y: number } {
-    const minute = getMinuteOfDay(getClockStore(context).getState().nowMs);
+  function getOffsetForMinute(minuteOfDay: number): { x: number; y: number } {
     const orientation = isVertical ? 'vertical' : 'horizontal';
     const firstHour = Math.round(
-      minute / MINUTES_PER_HOUR - CURRENT_TIME_INSETS[orientation] / storedHourSize,
+      minuteOfDay / MINUTES_PER_HOUR - TARGET_INSETS[orientation] / storedHourSize,
     );
     const offset = Math.max(0, firstHour * storedHourSize - FIRST_HOUR_INSETS[orientation]);
     return isVertical ? { x: 0, y: offset } : { x: offset, y: 0 };
   }
 
-  const [initialOffset] = useState(getCurrentTimeOffset);
-  const [initialRequestCount] = useState(todayRequestCount);
+  const [initialOffset] = useState(() =>
+    getOffsetForMinute(getMinuteOfDay(getClockStore(context).getState().nowMs)),
+  );
+  const [initialRequest] = useState(scrollRequest);
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const hourSize = useSharedValue(storedHourSize);
   const scrollOffset = useSharedValue(initialOffset.x + initialOffset.y);
   const viewportSize = useSharedValue(isVertical ? dimensions.height : dimensions.width);
 
-  const scrollToCurrentTime = useEffectEvent((isAnimated: boolean) => {
-    scrollRef.current?.scrollTo({ ...getCurrentTimeOffset(), animated: isAnimated });
+  const followRequest = useEffectEvent(({ minuteOfDay, isForced }: ScrollRequest) => {
+    const position = (minuteOfDay / MINUTES_PER_HOUR) * storedHourSize - scrollOffset.get();
+    const isInView = position >= 0 && position <= viewportSize.get() - MIN_VISIBLE_SIZE;
+    if (isForced || !isInView) scrollRef.current?.scrollTo(getOffsetForMinute(minuteOfDay));
   });
   useEffect(
-    () => scrollToCurrentTime(todayRequestCount !== initialRequestCount),
-    [todayRequestCount, initialRequestCount],
+    () => scrollRef.current?.scrollTo({ ...initialOffset, animated: false }),
+    [scrollRef, initialOffset],
   );
+  useEffect(() => {
+    if (scrollRequest && scrollRequest !== initialRequest) followRequest(scrollRequest);
+  }, [scrollRequest, initialRequest]);
   useEffect(() => hourSize.set(storedHourSize), [hourSize, storedHourSize]);
 
   const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => {

@@ -27,10 +27,10 @@ export function Banner({ icon, title, message, action, isInformational }: Banner
       <IconBox name={icon} tone={isInformational ? 'text' : 'streak'} />
       <View style={styles.content}>
         <View style={styles.text}>
-          <AppText variant="label" weight="semibold">
+          <AppText variant="label" weight="semibold" isScaleCapped>
             {title}
           </AppText>
-          <AppText variant="label" weight="regular" tone="mutedText">
+          <AppText variant="label" weight="regular" tone="mutedText" isScaleCapped>
             {message}
           </AppText>
         </View>

@@ -12,7 +12,7 @@ export interface BlockDetails {
 }
 
 export interface BlockContentInput {
-  /** The room inside the block's padding, in points. */
+  /** The size inside the block's padding, in points. */
   width: number;
   height: number;
   title: string;
@@ -74,7 +74,7 @@ export function planBlockContent(input: BlockContentInput): BlockContent {
   return { ...NO_DETAILS, titleLineCount: 0, isChipInline: false };
 }
 
-/** A planned block sheds the time, then the longer of `costTexts`, then the chip. */
+/** A planned block omits the time, then the longer of `costTexts`, then the chip. */
 export function listPlannedDetails(timeText: string, costTexts: string[]): BlockDetails[] {
   return [
     { timeText, chipText: costTexts[0] ?? null },

@@ -45,7 +45,7 @@ interface DragSessionOptions {
 export function useDragSession({ timeAxis, selection, slidePage }: DragSessionOptions): DragSession {
   const { isVertical, axisSize, daySize, dayCount } = useTimelineContext().geometry;
   const { hourSize, scrollOffset, getMinuteAt } = timeAxis;
-  const { startDrag, changeSpan, release, store } = selection;
+  const { startDrag, changeSpan, finishDrag, store } = selection;
   const span = useSharedValue<Span>({ dayIndex: 0, startMinute: 0, endMinute: 0 });
   const drag = useSharedValue<ActiveDrag | null>(null);
 
@@ -95,7 +95,7 @@ export function useDragSession({ timeAxis, selection, slidePage }: DragSessionOp
     'worklet';
     if (!drag.get()) return;
     drag.set(null);
-    scheduleOnRN(release, isCanceled);
+    scheduleOnRN(finishDrag, isCanceled);
   };
 
   // The new page changes the date of an unchanged span, so the selection takes the span again.

@@ -43,9 +43,9 @@ export interface SelectionHandlers {
   holdEvent: (hitArea: HitArea) => void;
   startDrag: () => void;
   changeSpan: (span: Span) => void;
-  release: (isCanceled: boolean) => void;
+  finishDrag: (isCanceled: boolean) => void;
   /** `draftSpan` is the draft that the tap would place, or null for a tap on a block or beside a selection. */
-  tap: (point: TimelinePoint, draftSpan: Span | null) => void;
+  handleTap: (point: TimelinePoint, draftSpan: Span | null) => void;
 }
 
 const NO_SELECTION: SelectionState = { selection: null, isDragging: false };
@@ -74,7 +74,7 @@ export function useSelection(findEvent: EventFinder): SelectionHandlers {
     }
   }, [store, findEvent]);
 
-  function select({ event, source, span }: Omit<Selection, 'timing'>): void {
+  function selectSpan({ event, source, span }: Omit<Selection, 'timing'>): void {
     const date = addDays(getCurrentPage(context).visibleRange.firstDate, span.dayIndex);
     const timing = event ? getRescheduledTiming(event, date, span) : getDraftTiming(date, span);
     store.setState({ selection: { event, source, span, timing } });
@@ -89,7 +89,7 @@ export function useSelection(findEvent: EventFinder): SelectionHandlers {
   function holdEvent({ eventKey, isWritable, rect, span }: HitArea): void {
     const event = findEvent(eventKey);
     if (!isWritable) showToast(READ_ONLY_MESSAGE);
-    if (event && isWritable) select({ event, source: { pageFirstDate: firstDate, rect }, span });
+    if (event && isWritable) selectSpan({ event, source: { pageFirstDate: firstDate, rect }, span });
   }
 
   function startDrag(): void {
@@ -100,32 +100,32 @@ export function useSelection(findEvent: EventFinder): SelectionHandlers {
   function changeSpan(span: Span): void {
     const { selection } = store.getState();
     playHaptic('selection');
-    if (selection) select({ ...selection, span });
+    if (selection) selectSpan({ ...selection, span });
   }
 
-  function release(isCanceled: boolean): void {
+  function finishDrag(isCanceled: boolean): void {
     const { selection } = store.getState();
     if (!selection || isCanceled) return store.setState(NO_SELECTION);
 
+    const { event, timing } = selection;
+    const isUnmoved = timing.startMs === event?.startMs && timing.endMs === event.endMs;
+    if (isUnmoved) return store.setState({ isDragging: false });
+
     const { settings, updateSettings } = getSettingsStore(context).getState();
     if (!settings.hasDismissedGestureHint) updateSettings({ hasDismissedGestureHint: true });
-
-    const { event, timing } = selection;
     if (!event) return openSelection(selection);
-    if (timing.startMs === event.startMs && timing.endMs === event.endMs)
-      return store.setState({ isDragging: false });
     playHaptic('impact');
     void rescheduleEvent(event, timing);
     store.setState(NO_SELECTION);
   }
 
-  function tap(point: TimelinePoint, draftSpan: Span | null): void {
+  function handleTap(point: TimelinePoint, draftSpan: Span | null): void {
     const { selection } = store.getState();
     if (selection && containsPoint(selection.span, point)) return openSelection(selection);
     if (selection) return store.setState(NO_SELECTION);
-    if (draftSpan) select({ event: null, source: null, span: draftSpan });
+    if (draftSpan) selectSpan({ event: null, source: null, span: draftSpan });
   }
 
-  const holdSlot = (span: Span): void => select({ event: null, source: null, span });
-  return { store, holdSlot, holdEvent, startDrag, changeSpan, release, tap };
+  const holdSlot = (span: Span): void => selectSpan({ event: null, source: null, span });
+  return { store, holdSlot, holdEvent, startDrag, changeSpan, finishDrag, handleTap };
 }

@@ -17,7 +17,7 @@ const MAX_TAP_DISTANCE = 10;
 export function useSlotTapGesture({ session, hitAreas, selection }: ViewportGestureOptions): TapGesture {
   const { isVertical, axisSize } = useTimelineContext().geometry;
   const { span, toTimelinePoint } = session;
-  const { store, tap } = selection;
+  const { store, handleTap } = selection;
   const hasSelection = useSharedValue(false);
 
   useEffect(
@@ -40,7 +40,7 @@ export function useSlotTapGesture({ session, hitAreas, selection }: ViewportGest
       // A preview that is about to close must not jump to the tapped slot while React catches up.
       const draftSpan = isEmptySlot && !hasSelection.get() ? createTapSpan(timelinePoint) : null;
       if (draftSpan) span.set(draftSpan);
-      scheduleOnRN(tap, timelinePoint, draftSpan);
+      scheduleOnRN(handleTap, timelinePoint, draftSpan);
     },
   });
 }
