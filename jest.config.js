@@ -43,6 +43,8 @@ function createPlatformProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
+  // The default leaves one core idle, which on two cores runs the files one after another.
+  maxWorkers: '100%',
   workerIdleMemoryLimit: '2GB',
   projects: [
     createProject('node', 'ios', ['domain', 'database', 'calendarStore']),

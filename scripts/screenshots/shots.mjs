@@ -23,6 +23,7 @@ const FIRST_LAUNCH = { scenario: 'first-launch' };
 const LARGE_TEXT = { fontScale: 2 };
 
 const inView = (lastView, settings = {}) => ({ settings: { lastView, ...settings } });
+const onThursday = (hour) => ({ date: '2027-01-14', hour });
 const onFriday = (hour) => ({ date: '2027-01-15', hour });
 
 const stallReads = changeDevice(
@@ -54,10 +55,10 @@ export const SHOTS = {
   'calendar-day': [{}],
   'calendar-two-days': [inView('twoDays')],
   'calendar-week': [inView('week')],
-  'calendar-month': [inView('month', { monthWeeks: 5 })],
+  'calendar-month': [inView('month')],
   'calendar-month-one-week': [inView('month', { monthWeeks: 1 })],
   'calendar-horizontal': [inView('fiveDays', { orientation: 'horizontal' })],
-  'calendar-drawing': [inView('threeDays'), holdOnTimeline(onFriday(12), onFriday(13.5))],
+  'calendar-drawing': [inView('threeDays'), holdOnTimeline(onThursday(8), onThursday(9))],
   'calendar-move-scope': [inView('threeDays'), dragOnTimeline(onFriday(10), onFriday(11))],
   'calendar-go-to-date': [{}, tap('Wed, Jan 13')],
   'calendar-todos': [{}, tap('2 of 5 todos')],

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { spacing } from '@/constants/tokens';
 import { calculateTotals } from '@/domain/totals';
 import { useSelectedDate } from '@/state/calendarView';
@@ -17,8 +18,10 @@ export function DayListHeader(): ReactNode {
   const { events } = useVisibleEvents(range);
   const { formatLongWeekdayDate } = useFormatters();
   const { planned } = calculateTotals(events, range, useDisplayedRate());
+  // On a small phone the add button can lie over the end of this row.
+  const isStacked = useIsNarrow();
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, !isStacked && styles.row]}>
       <AppText role="heading" weight="semibold" isScaleCapped>
         {formatLongWeekdayDate(date)}
       </AppText>
@@ -28,13 +31,6 @@ export function DayListHeader(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.xs,
-  },
+  header: { columnGap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
 });
