@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useState, type ReactNode } from 'react';
 
 import { FolderMenuButton } from '@/components/todos/folders/FolderMenuButton';
 import { DateStepper } from '@/components/todos/list/DateStepper';
@@ -64,6 +64,8 @@ export function TodoListScreen({ route }: NativeStackScreenProps<TodoStackParams
   // Null follows today past midnight.
   const [chosenDate, setChosenDate] = useState<LocalDate | null>(null);
   const date = chosenDate ?? today;
+  // The stepper shows a new date first, and the rows follow in a background render.
+  const listDate = useDeferredValue(date);
   const smartList = SMART_LISTS[listId];
   const isDeleted = !smartList && !folder;
 
@@ -97,7 +99,7 @@ export function TodoListScreen({ route }: NativeStackScreenProps<TodoStackParams
       <DeferredMount>
         <TodoListView
           listId={listId}
-          date={date}
+          date={listDate}
           emptyView={
             <EmptyView
               {...(smartList?.emptyContent ?? EMPTY_FOLDER_CONTENT)}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { DeferredMount } from '@/components/ui/DeferredMount';
 import { LinkedText } from '@/components/ui/LinkedText';
 import { ListItem } from '@/components/ui/ListItem';
 import { BackHeader, HeaderTextButton } from '@/components/ui/ScreenHeader';
@@ -88,19 +89,21 @@ export function EventDetailView({
     >
       <EventHeading event={visibleEvent} calendar={calendar} />
       <EventTotals event={visibleEvent} details={details} />
-      <EventFacts event={event} details={details} />
-      <Surface>
-        <ListItem title="Record here" icon="stopwatch-outline" onPress={recordHere} />
-      </Surface>
-      {event.notes.trim() !== '' && (
-        <>
-          <SectionTitle title="Notes" />
-          <Surface isPadded>
-            <LinkedText text={event.notes.trim()} />
-          </Surface>
-        </>
-      )}
-      {isLargeText && actions}
+      <DeferredMount>
+        <EventFacts event={event} details={details} />
+        <Surface>
+          <ListItem title="Record here" icon="stopwatch-outline" onPress={recordHere} />
+        </Surface>
+        {event.notes.trim() !== '' && (
+          <>
+            <SectionTitle title="Notes" />
+            <Surface isPadded>
+              <LinkedText text={event.notes.trim()} />
+            </Surface>
+          </>
+        )}
+        {isLargeText && actions}
+      </DeferredMount>
       {installSheet}
       {deleteSheet}
     </ScreenLayout>
