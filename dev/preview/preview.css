@@ -45,6 +45,7 @@
   }
 
   .preview-panel :is(button, select, input) {
+    min-width: 0;
     padding: 6px;
   }
 }
